@@ -1,0 +1,11 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{contract,server,dev,benchmarks}/**/*.test.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    // Each test file starts a server with its own connection pool; PostgreSQL allows 100 by default.
+    maxWorkers: 3,
+  },
+});
