@@ -1,0 +1,39 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+const RECORD_NAMES = ['member', 'queue', 'deck', 'draft'] as const;
+type RecordName = (typeof RECORD_NAMES)[number];
+
+/** The JSON records that one account keeps on this device. No method rejects. */
+export interface AccountStorage {
+  read<Value>(name: RecordName): Promise<Value | null>;
+  write(name: RecordName, value: unknown): Promise<void>;
+  /** Deletes every record and ignores later writes. */
+  erase(): Promise<void>;
+}
+
+export function createAccountStorage(
+  memberId: string,
+  reportError: (error: unknown) => void,
+): AccountStorage {
+  const getKey = (name: RecordName): string => `fairsies:v1:${memberId}:${name}`;
+  let isErased = false;
+
+  return {
+    async read(name) {
+      try {
+        return JSON.parse((await AsyncStorage.getItem(getKey(name))) ?? 'null');
+      } catch (error) {
+        reportError(error);
+        return null;
+      }
+    },
+    async write(name, value) {
+      if (isErased) return;
+      await AsyncStorage.setItem(getKey(name), JSON.stringify(value)).catch(reportError);
+    },
+    async erase() {
+      isErased = true;
+      await AsyncStorage.multiRemove(RECORD_NAMES.map(getKey)).catch(reportError);
+    },
+  };
+}
