@@ -1,0 +1,14 @@
+import '@fairsies/app/global.css';
+
+import App from '@fairsies/app/src/App';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { developmentAdapters } from './client/developmentAdapters';
+import { getApiUrl } from './client/getApiUrl';
+import { installRandomUuid } from './client/installRandomUuid';
+
+installRandomUuid();
+const apiUrl = getApiUrl();
+
+registerRootComponent(() => createElement(App, { adapters: developmentAdapters, apiUrl }));
