@@ -4,6 +4,7 @@ export { default as Button } from './Button';
 export { default as Card } from './Card';
 export { default as Chip } from './Chip';
 export { default as ConfirmSheet } from './ConfirmSheet';
+export { default as ControlledTextField } from './ControlledTextField';
 export { default as EmptyState } from './EmptyState';
 export { default as ErrorBanner } from './ErrorBanner';
 export { default as ErrorBoundary } from './ErrorBoundary';
