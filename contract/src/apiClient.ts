@@ -1,13 +1,8 @@
 import type { z } from 'zod';
 
 import { ApiError, errorBodySchema, type ErrorCode } from './errors';
-import {
-  API_ROUTES,
-  type ApiRoutes,
-  type RouteDefinition,
-  type RouteName,
-  type RouteResponse,
-} from './routes';
+import type { RouteDefinition } from './routeDefinition';
+import { API_ROUTES, type ApiRoutes, type RouteName, type RouteResponse } from './routes';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
 

@@ -2,6 +2,7 @@ export * from './apiClient';
 export * from './enums';
 export * from './errors';
 export * from './limits';
+export * from './routeDefinition';
 export * from './routes';
 export * from './socketEvents';
 export * from './rules/currency';
