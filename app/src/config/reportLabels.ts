@@ -1,4 +1,4 @@
-import type { ReportReason } from '@fairsies/contract';
+import type { ReportReason, ReportStatus } from '@fairsies/contract';
 
 export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
   spam: 'Spam',
@@ -7,4 +7,10 @@ export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
   no_show: 'No-show',
   asking_for_money: 'Asking for money',
   other: 'Other',
+};
+
+export const REPORT_STATUS_LABELS: Record<ReportStatus, string> = {
+  open: 'Open',
+  dismissed: 'Dismissed',
+  actioned: 'Actioned',
 };

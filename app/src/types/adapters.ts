@@ -18,7 +18,7 @@ export interface PasskeyAdapter {
 }
 
 export interface NotificationAdapter {
-  /** Resolves to null when the permission is denied or the device has no push service. */
+  /** Resolves to null when the permission is denied. Rejects when the push service is unavailable. */
   getPushHandle(): Promise<string | null>;
   /** Calls `listener` when a notification is tapped. Returns a function that unsubscribes. */
   addTapListener(listener: (matchId: string) => void): () => void;

@@ -12,6 +12,7 @@ interface ChipProps {
   /** When given, the chip is a radio button; otherwise a plain button. */
   isSelected?: boolean;
   isDisabled?: boolean;
+  className?: string;
 }
 
 export default function Chip({
@@ -22,6 +23,7 @@ export default function Chip({
   trailingIcon,
   isSelected,
   isDisabled = false,
+  className = '',
 }: ChipProps) {
   const color = isSelected ? 'reminder' : 'secondary';
 
@@ -32,10 +34,10 @@ export default function Chip({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={`min-h-touch min-w-touch max-w-full justify-center active:opacity-70 ${isDisabled ? 'opacity-40' : ''}`}
+      className={`min-h-touch max-w-full justify-center active:opacity-70 ${isDisabled ? 'opacity-40' : ''} ${className}`}
     >
       <View
-        className={`min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5 py-1 ${isSelected ? 'border-reminder/40 bg-reminder-soft' : 'border-border bg-muted'}`}
+        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1 ${isSelected ? 'border-reminder/40 bg-reminder-soft' : 'border-border bg-muted'}`}
       >
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text variant="label" color={color} numberOfLines={1} className="shrink">

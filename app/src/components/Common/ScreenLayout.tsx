@@ -6,6 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import OfflineNotice from './OfflineNotice';
 import ScreenHeader, { type ScreenHeaderProps } from './ScreenHeader';
 
+const BACKGROUND_CLASSES = {
+  background: 'bg-background',
+  surface: 'bg-surface',
+  transparent: 'bg-transparent',
+};
+
 interface ScreenLayoutProps extends ScreenHeaderProps {
   /** Puts `children` in a scroll view with the gutter around and between them. */
   isScrollable?: boolean;
@@ -13,7 +19,7 @@ interface ScreenLayoutProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** Text of the strip shown while offline; null hides it, as screens without an account must. */
   offlineMessage?: string | null;
-  background?: 'background' | 'surface';
+  background?: keyof typeof BACKGROUND_CLASSES;
   children: ReactNode;
 }
 
@@ -34,7 +40,7 @@ export default function ScreenLayout({
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={isAboveTabBar ? 0 : -insets.bottom}
-      className={`flex-1 ${background === 'surface' ? 'bg-surface' : 'bg-background'}`}
+      className={`flex-1 ${BACKGROUND_CLASSES[background]}`}
     >
       <View style={{ height: insets.top }} />
       {(!!headerProps.title || headerProps.onBack) && <ScreenHeader {...headerProps} />}

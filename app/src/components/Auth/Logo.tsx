@@ -1,0 +1,7 @@
+import { Image } from 'expo-image';
+
+import logoImage from '../../../assets/logo.png';
+
+export default function Logo({ size }: { size: number }) {
+  return <Image source={logoImage} alt="" style={{ width: size, height: size }} />;
+}
