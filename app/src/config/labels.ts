@@ -54,3 +54,10 @@ export const ITEM_STATUS_ICONS = {
   hidden: 'eye-off',
   deleted: 'trash',
 } as const satisfies Record<ItemStatus, IconName>;
+
+export function formatWantCount(wantCount: number): string {
+  if (wantCount === 0) return 'No wants yet';
+  return wantCount === 1 ? '1 member wants this' : `${wantCount} members want this`;
+}
+
+export const LISTING_OFFLINE_MESSAGE = "You're offline. You can draft now and post later.";

@@ -3,11 +3,17 @@ import type { QueryClient } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { createStore, type StoreApi } from 'zustand';
 
+import { loadDeck, type Deck } from '../stores/deckStore';
+import { loadListing, type Listing } from '../stores/listingStore';
+import { createMatchAnnouncer, type MatchAnnouncer } from '../stores/matchAnnouncer';
 import { loadOfflineQueue, type OfflineQueue } from '../stores/offlineQueue';
 import { createAccountStorage } from './accountStorage';
+import { synchronizeAccount } from './accountSync';
 import { hasErrorCode, isSessionEnded } from './apiErrors';
 import { createConnectionManager, type ConnectionManager } from './connectionManager';
 import type { DeviceStore } from './deviceMonitor';
+import { createDraftPhotoStorage } from './draftPhotoStorage';
+import { createPhotoUploader, type PhotoUploader } from './photoUploader';
 import { createQueryClient } from './queryClient';
 
 export interface Credentials {
@@ -19,9 +25,13 @@ export interface Credentials {
 export interface Account {
   memberId: string;
   api: ApiClient;
+  uploadPhoto: PhotoUploader;
   queryClient: QueryClient;
   connection: ConnectionManager;
   queue: OfflineQueue;
+  deck: Deck;
+  listing: Listing;
+  matchAnnouncer: MatchAnnouncer;
   memberStore: StoreApi<Member>;
   setMember(member: Member): void;
   refreshMember(): Promise<void>;
@@ -44,7 +54,9 @@ interface AccountOptions extends Credentials {
 export async function loadAccount(options: AccountOptions): Promise<Account> {
   const { apiUrl, token, memberId, deviceStore, reportError } = options;
   const storage = createAccountStorage(memberId, reportError);
-  const api = createApiClient({ baseUrl: apiUrl, getToken: () => token, onError: handleApiError });
+  const apiOptions = { baseUrl: apiUrl, getToken: () => token, onError: handleApiError };
+  const api = createApiClient(apiOptions);
+  const uploadPhoto = createPhotoUploader(apiOptions);
   let isStarted = false;
 
   const member = options.member ?? (await storage.read<Member>('member')) ?? (await api.getMe());
@@ -57,6 +69,13 @@ export async function loadAccount(options: AccountOptions): Promise<Account> {
   });
   const queryClient = createQueryClient(() => connection.store.getState().isOffline);
   const queue = await loadOfflineQueue({ api, connection, storage });
+  const deck = await loadDeck({ api, queue, storage });
+  const listing = await loadListing({
+    api,
+    storage,
+    photoStorage: createDraftPhotoStorage(memberId, reportError),
+    uploadPhoto,
+  });
 
   function handleApiError(error: ApiError): void {
     if (!isStarted) return;
@@ -69,7 +88,7 @@ export async function loadAccount(options: AccountOptions): Promise<Account> {
   function applyMemberAccess(): void {
     const { status, isProfileComplete } = memberStore.getState();
     const hasAccess = isStarted && status === 'active' && isProfileComplete;
-    for (const service of [connection, queue]) {
+    for (const service of [connection, queue, deck]) {
       if (hasAccess) service.start();
       else service.stop();
     }
@@ -93,18 +112,18 @@ export async function loadAccount(options: AccountOptions): Promise<Account> {
     refreshMember().catch(() => undefined);
   }
 
-  connection.on('connected', () => {
-    void queue.flush();
-    refreshMemberInBackground();
-    void queryClient.invalidateQueries({ predicate: (query) => query.state.status === 'error' });
-  });
+  connection.on('connected', refreshMemberInBackground);
 
-  return {
+  const account: Account = {
     memberId,
     api,
+    uploadPhoto,
     queryClient,
     connection,
     queue,
+    deck,
+    listing,
+    matchAnnouncer: createMatchAnnouncer(api),
     memberStore,
     setMember,
     refreshMember,
@@ -119,7 +138,10 @@ export async function loadAccount(options: AccountOptions): Promise<Account> {
     },
     async erase() {
       queryClient.clear();
+      listing.discardDraft();
       await Promise.all([storage.erase(), Image.clearDiskCache()]).catch(reportError);
     },
   };
+  synchronizeAccount(account);
+  return account;
 }

@@ -1,3 +1,4 @@
+import type { DeckFilter } from '@fairsies/contract';
 import { QueryClient } from '@tanstack/react-query';
 
 import { isRefusal } from './apiErrors';
@@ -10,7 +11,7 @@ export const queryKeys = {
   wantList: ['wants', 'list'],
   listingHint: ['wants', 'listingHint'],
   fairCount: (value: number | null, currency: string) => ['fairCount', value, currency] as const,
-  widerRadius: (deckKey: string) => ['widerRadius', deckKey] as const,
+  widerRadius: (filter: DeckFilter) => ['widerRadius', filter] as const,
   matches: ['matches'],
   matchList: ['matches', 'list'],
   matchSummary: ['matches', 'summary'],

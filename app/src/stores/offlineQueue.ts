@@ -58,6 +58,12 @@ interface QueueOptions {
   storage: AccountStorage;
 }
 
+/** Maps each item id in the queue to the kind of its last entry. */
+export function getQueuedActions({ entries }: QueueState): Map<string, 'swipe' | 'undo'> {
+  const itemEntries = entries.filter((entry) => entry.kind !== 'message');
+  return new Map(itemEntries.map(({ itemId, kind }) => [itemId, kind]));
+}
+
 function getLeadingSwipes(entries: QueueEntry[]): QueuedSwipe[] {
   const swipes: QueuedSwipe[] = [];
   for (const entry of entries) {
@@ -130,6 +136,7 @@ export async function loadOfflineQueue(options: QueueOptions): Promise<OfflineQu
         const [entry] = store.getState().entries;
         if (!entry) return;
         if (!(await sendHead(entry))) break;
+        retryTimer.reset();
       }
       if (isStarted) retryTimer.schedule();
     } finally {

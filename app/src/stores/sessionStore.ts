@@ -113,7 +113,7 @@ export function createSessionStore(options: SessionOptions): SessionStore {
         await account.queue.flush();
         const { entries } = account.queue.store.getState();
         const messageCount = entries.filter((entry) => entry.kind === 'message').length;
-        const hasDraft = false;
+        const hasDraft = account.listing.store.getState().draft !== null;
         if (entries.length === 0 && !hasDraft) return null;
         return { swipeCount: entries.length - messageCount, messageCount, hasDraft };
       },

@@ -1,0 +1,79 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Banner, Chip, ScreenLayout } from '../../components/Common';
+import { CardSafetySheets, type SafetyRequest } from '../../components/Deck/CardSafety';
+import CardStack from '../../components/Deck/CardStack';
+import CategoryFilter from '../../components/Deck/CategoryFilter';
+import DeckButtons from '../../components/Deck/DeckButtons';
+import DeckPlaceholder from '../../components/Deck/DeckPlaceholder';
+import MatchMomentHost from '../../components/Deck/MatchMomentHost';
+import RadiusSheet from '../../components/Deck/RadiusSheet';
+import { useAccount } from '../../context/AccountContext';
+import { useDeckRadius, useDeckState } from '../../hooks/useDeck';
+import { useStartListing } from '../../hooks/useListing';
+import { useMyItems } from '../../hooks/useMyItems';
+import type { TabScreenProps } from '../../navigation/types';
+
+export default function DeckScreen({ navigation }: TabScreenProps<'Deck'>) {
+  const { deck } = useAccount();
+  const hasCards = useDeckState((state) => state.cards.length > 0);
+  const selectedCategory = useDeckState((state) => state.filter.category);
+  const radiusKm = useDeckRadius();
+  const needsItem = useMyItems().data?.every((item) => item.status !== 'active');
+  const startListing = useStartListing();
+  const [isRadiusSheetVisible, setIsRadiusSheetVisible] = useState(false);
+  const [safetyRequest, setSafetyRequest] = useState<SafetyRequest | null>(null);
+  useFocusEffect(deck.revalidate);
+
+  return (
+    <ScreenLayout
+      title="Deck"
+      offlineMessage="You're offline. Your swipes are saved."
+      headerRight={
+        <View className="flex-row gap-2">
+          <Chip
+            label={`${radiusKm} km`}
+            accessibilityLabel={`Radius: ${radiusKm} km`}
+            icon="location-outline"
+            trailingIcon="chevron-down"
+            onPress={() => setIsRadiusSheetVisible(true)}
+          />
+          <Chip label="Wants" icon="heart-outline" onPress={() => navigation.navigate('Wants')} />
+        </View>
+      }
+    >
+      <CategoryFilter
+        selectedCategory={selectedCategory}
+        onChange={(category) => deck.setFilter({ category })}
+      />
+      {needsItem && (
+        <Banner
+          tone="reminder"
+          icon="camera-outline"
+          message="List an item to start matching"
+          action={{ label: 'List', onPress: startListing }}
+          className="mx-gutter mt-1"
+        />
+      )}
+      <View className="z-10 mx-gutter mt-2 flex-1">
+        {!hasCards && <DeckPlaceholder />}
+        <CardStack
+          onOpen={(card) => navigation.navigate('ItemDetail', { card })}
+          onSafetyRequest={setSafetyRequest}
+        />
+      </View>
+      <DeckButtons />
+
+      <RadiusSheet
+        isVisible={isRadiusSheetVisible}
+        selectedRadiusKm={radiusKm}
+        onSelect={(radius) => deck.setFilter({ radius })}
+        onClose={() => setIsRadiusSheetVisible(false)}
+      />
+      <CardSafetySheets request={safetyRequest} onChange={setSafetyRequest} />
+      <MatchMomentHost isSheetVisible={isRadiusSheetVisible || !!safetyRequest?.sheet} />
+    </ScreenLayout>
+  );
+}
