@@ -20,14 +20,16 @@ export interface WorkerProcess<Module extends WorkerModule> {
   close(): Promise<void>;
 }
 
-/**
- * Starts the module `workerName`, which is beside `parentUrl` both in the source tree and in the
- * flat production build. A stopped process is not restarted.
- */
-function startWorkerProcess<Module extends WorkerModule>(
-  workerName: string,
-  parentUrl: string,
-): WorkerProcess<Module> {
+/** The module `workerName` is beside `parentUrl`, in the source tree and in the flat build. */
+export interface WorkerLocation {
+  workerName: string;
+  parentUrl: string;
+}
+
+function startWorkerProcess<Module extends WorkerModule>({
+  workerName,
+  parentUrl,
+}: WorkerLocation): WorkerProcess<Module> {
   const extension = extname(new URL(parentUrl).pathname);
   const pool = new Tinypool({
     filename: new URL(workerName + extension, parentUrl).href,
@@ -81,15 +83,11 @@ function startWorkerProcess<Module extends WorkerModule>(
 
 /** Passes a new worker process to `callback`, and ends it afterwards or when `signal` aborts. */
 export async function withWorkerProcess<Module extends WorkerModule, Result>(
-  {
-    workerName,
-    parentUrl,
-    signal,
-  }: { workerName: string; parentUrl: string; signal?: AbortSignal },
+  { signal, ...location }: WorkerLocation & { signal?: AbortSignal },
   callback: (worker: WorkerProcess<Module>) => Promise<Result>,
 ): Promise<Result> {
   signal?.throwIfAborted();
-  const worker = startWorkerProcess<Module>(workerName, parentUrl);
+  const worker = startWorkerProcess<Module>(location);
   signal?.addEventListener('abort', worker.close);
   try {
     return await callback(worker);
