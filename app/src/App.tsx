@@ -24,7 +24,7 @@ export default function App({ adapters, apiUrl }: AppProps) {
     sessionStore: createSessionStore({ apiUrl, adapters, deviceStore }),
   }));
 
-  useEffect(() => monitorDevice(deviceStore, apiUrl), [deviceStore, apiUrl]);
+  useEffect(() => monitorDevice(deviceStore), [deviceStore]);
   useEffect(() => void services.sessionStore.getState().restoreSession(), [services]);
 
   return (

@@ -23,15 +23,21 @@ export function createDeviceStore(): DeviceStore {
   }));
 }
 
-/** Mirrors the app state and the connectivity into `deviceStore`. */
-export function monitorDevice(deviceStore: DeviceStore, apiUrl: string): Unsubscribe {
-  // NetInfo probes a Google host by default.
+/**
+ * Points NetInfo's probe, which goes to a Google host by default, at the API. An entry point calls
+ * it before anything subscribes to NetInfo, because it drops existing listeners.
+ */
+export function configureNetInfo(apiUrl: string): void {
   NetInfo.configure({
     reachabilityUrl: apiUrl + API_ROUTES.getHealth.path,
     reachabilityMethod: 'GET',
     reachabilityTest: async (response) => response.ok,
     useNativeReachability: false,
   });
+}
+
+/** Mirrors the app state and the connectivity into `deviceStore`. */
+export function monitorDevice(deviceStore: DeviceStore): Unsubscribe {
   const unsubscribeNetInfo = NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
     deviceStore.setState({
       hasNetwork: isConnected !== false,
