@@ -72,7 +72,7 @@ export default function TabNavigator() {
         tabBarInactiveTintColor: colors.inactive,
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { ...FONT_SIZES.caption, fontWeight: '500' },
+        tabBarLabelStyle: { ...FONT_SIZES.caption, fontFamily: 'System', fontWeight: '500' },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >

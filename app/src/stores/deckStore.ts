@@ -1,4 +1,4 @@
-import type { ApiClient, DeckCard, DeckFilter, SwipeDirection } from '@fairsies/contract';
+import type { ApiClient, DeckCard, DeckFilter, DeckPage, SwipeDirection } from '@fairsies/contract';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { AccountStorage } from '../services/accountStorage';
@@ -84,7 +84,7 @@ export async function loadDeck({ api, queue, storage }: DeckOptions): Promise<De
     if (cards !== previous.cards) void storage.write('deck', { filter, cards });
   });
 
-  const retryTimer = createRetryTimer(loadPageIfNeeded);
+  const retryTimer = createRetryTimer(loadCardsIfNeeded);
   let isStarted = false;
   let activeRequest: AbortController | null = null;
   let nextCursor: string | null = null;
@@ -103,48 +103,59 @@ export async function loadDeck({ api, queue, storage }: DeckOptions): Promise<De
     );
   }
 
-  async function loadPage(cursor: string | undefined, isRecheck: boolean): Promise<void> {
+  /** Reads pages from `cursor` until they hold enough cards that the member has not swiped. */
+  async function readPages(cursor: string | undefined, signal: AbortSignal): Promise<DeckPage> {
+    let cards: DeckCard[] = [];
+    do {
+      const page = await api.getDeck({ query: { ...store.getState().filter, cursor }, signal });
+      cards = [...cards, ...page.cards].filter(isUnswiped);
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor && cards.length < MIN_CARD_COUNT);
+    return { cards, nextCursor: cursor ?? null };
+  }
+
+  function applyPage(page: DeckPage, isFirstPage: boolean): void {
+    const leadingCards = isFirstPage ? getRetainedCards(page.cards) : store.getState().cards;
+    const cards = deduplicateCards([...leadingCards, ...page.cards]);
+    // The server returns a swiped card again once it has deleted that swipe.
+    const isAbsent = ({ card }: DeckSwipe): boolean => !cards.some(({ id }) => id === card.id);
+    nextCursor = page.nextCursor;
+    isStale = false;
+    filteredOutCards = [];
+    store.setState(({ history, lastAction }) => ({
+      cards,
+      history: history.filter(isAbsent),
+      lastAction: lastAction?.kind === 'swipe' && !isAbsent(lastAction) ? null : lastAction,
+      isExhausted: isFirstPage && cards.length === 0,
+      error: null,
+    }));
+  }
+
+  async function loadCards(cursor?: string): Promise<void> {
     const { signal } = (activeRequest = new AbortController());
     unconfirmedActions = getQueuedActions(queue.store.getState());
     try {
-      const page = await api.getDeck({ query: { ...store.getState().filter, cursor }, signal });
+      const page = await readPages(cursor, signal);
       if (signal.aborted) return;
-      const pageCards = page.cards.filter(isUnswiped);
-      const leadingCards = cursor ? store.getState().cards : getRetainedCards(pageCards);
-      const cards = deduplicateCards([...leadingCards, ...pageCards]);
-      const isStillEmpty = cards.length === 0 && (isRecheck || !cursor);
-      activeRequest = null;
-      nextCursor = page.nextCursor;
-      isStale = false;
-      filteredOutCards = [];
-      // The server returns a swiped card again once it has deleted that swipe.
-      const isAbsent = ({ card }: DeckSwipe): boolean => !cards.some(({ id }) => id === card.id);
-      store.setState(({ history, lastAction }) => ({
-        cards,
-        history: history.filter(isAbsent),
-        lastAction: lastAction && isAbsent(lastAction) ? lastAction : null,
-        isExhausted: isStillEmpty && !page.nextCursor,
-        error: null,
-      }));
-      loadPageIfNeeded(isStillEmpty);
+      retryTimer.reset();
+      applyPage(page, !cursor);
     } catch (error) {
       if (signal.aborted) return;
-      activeRequest = null;
       isStale ||= isRefusal(error);
       retryTimer.schedule();
       store.setState({ error });
     }
+    activeRequest = null;
+    loadCardsIfNeeded();
   }
 
-  /** `isRecheck` says that every page since the first one was empty. */
-  function loadPageIfNeeded(isRecheck = false): void {
+  function loadCardsIfNeeded(): void {
     if (!isStarted || activeRequest || retryTimer.isScheduled()) return;
-    const { cards, isExhausted, error } = store.getState();
-    if (!error) retryTimer.reset();
+    const { cards, isExhausted } = store.getState();
     // An item can move to an earlier page, so the deck is empty only after a read from the start.
     const needsRecheck = !nextCursor && cards.length === 0 && !isExhausted;
-    if (isStale || needsRecheck) void loadPage(undefined, false);
-    else if (nextCursor && cards.length < MIN_CARD_COUNT) void loadPage(nextCursor, isRecheck);
+    if (isStale || needsRecheck) void loadCards();
+    else if (nextCursor && cards.length < MIN_CARD_COUNT) void loadCards(nextCursor);
   }
 
   function refresh(): void {
@@ -152,7 +163,7 @@ export async function loadDeck({ api, queue, storage }: DeckOptions): Promise<De
     activeRequest = null;
     isStale = true;
     retryTimer.reset();
-    loadPageIfNeeded();
+    loadCardsIfNeeded();
   }
 
   function removeCards(predicate: (card: DeckCard) => boolean, changes: Partial<DeckState>): void {
@@ -174,7 +185,7 @@ export async function loadDeck({ api, queue, storage }: DeckOptions): Promise<De
         history: [...history, { card, direction }].slice(-MAX_HISTORY_LENGTH),
         lastAction: { kind: 'swipe', card, direction },
       });
-      loadPageIfNeeded();
+      loadCardsIfNeeded();
     },
     undoSwipe() {
       const { cards, history } = store.getState();
@@ -199,7 +210,7 @@ export async function loadDeck({ api, queue, storage }: DeckOptions): Promise<De
       const index = history.findIndex(({ card }) => card.id === itemId);
       unconfirmedActions.set(itemId, 'swipe');
       removeCards(({ id }) => id === itemId, { history: history.slice(index + 1) });
-      loadPageIfNeeded();
+      loadCardsIfNeeded();
     },
     removeOwner(memberId) {
       const history = store.getState().history.filter(({ card }) => card.owner.id !== memberId);
@@ -224,7 +235,7 @@ export async function loadDeck({ api, queue, storage }: DeckOptions): Promise<De
     },
     start() {
       isStarted = true;
-      loadPageIfNeeded();
+      loadCardsIfNeeded();
     },
     stop() {
       isStarted = false;

@@ -17,6 +17,7 @@ function normalizeText(text: string): string {
     .replace(/[’٬]/g, "'")
     .replace(/[٫．]/g, '.')
     .replace(/[،，]/g, ',')
+    .replace(/[–−]/g, '-')
     .trim();
 }
 
