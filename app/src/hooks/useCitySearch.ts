@@ -4,12 +4,20 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { useAccount } from '../context/AccountContext';
 import { queryKeys } from '../services/queryClient';
 
-export function useCitySearch(query: string, country?: string): UseQueryResult<City[]> {
+/** Returns the world's best results, then the smaller towns of `homeCountry`. */
+export function useCitySearch(query: string, homeCountry?: string): UseQueryResult<City[]> {
   const { api } = useAccount();
   return useQuery({
-    queryKey: queryKeys.cities(query, country),
-    queryFn: async ({ signal }) =>
-      (await api.searchCities({ query: { query, country }, signal })).cities,
+    queryKey: queryKeys.cities(query, homeCountry),
+    async queryFn({ signal }) {
+      const responses = await Promise.all(
+        [...new Set([undefined, homeCountry])].map((country) =>
+          api.searchCities({ query: { query, country }, signal }),
+        ),
+      );
+      const cities = responses.flatMap((response) => response.cities);
+      return [...new Map(cities.map((city) => [city.id, city])).values()];
+    },
     placeholderData: keepPreviousData,
   });
 }

@@ -15,7 +15,6 @@ import {
 } from '../Common';
 
 interface CitySearchProps {
-  /** Cities of this country come first. */
   country: string | undefined;
   notice?: string;
   onSelect: (city: City) => void;
