@@ -1,6 +1,7 @@
 import '@fairsies/app/global.css';
 
 import App from '@fairsies/app/src/App';
+import { configureNetInfo } from '@fairsies/app/src/services/deviceMonitor';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
@@ -10,5 +11,6 @@ import { installRandomUuid } from './client/installRandomUuid';
 
 installRandomUuid();
 const apiUrl = getApiUrl();
+configureNetInfo(apiUrl);
 
 registerRootComponent(() => createElement(App, { adapters: developmentAdapters, apiUrl }));

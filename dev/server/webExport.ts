@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { readdir, readFile, rename, rm, stat, utimes } from 'node:fs/promises';
 import path from 'node:path';
+import { stripVTControlCharacters } from 'node:util';
 
 import { DEV_DIRECTORY, REPOSITORY_DIRECTORY } from './directories';
 import { spawnExpo } from './expoProcess';
@@ -11,9 +12,7 @@ const EXPORTS_DIRECTORY = path.join(DEV_DIRECTORY, 'dist');
 const RETAINED_EXPORT_COUNT = 8;
 const resolvePath = (relativePath: string): string => path.join(REPOSITORY_DIRECTORY, relativePath);
 
-export const SOURCE_DIRECTORIES = ['app/src', 'app/assets', 'contract/src', 'dev/client'].map(
-  resolvePath,
-);
+const SOURCE_DIRECTORIES = ['app/src', 'app/assets', 'contract/src', 'dev/client'].map(resolvePath);
 const SOURCE_FILES = [
   'package-lock.json',
   'app/babel.config.json',
@@ -24,7 +23,7 @@ const SOURCE_FILES = [
   'dev/metro.config.ts',
 ].map(resolvePath);
 
-async function hashSources(): Promise<string> {
+export async function hashSources(): Promise<string> {
   const filePaths = [...SOURCE_FILES];
   for (const directory of SOURCE_DIRECTORIES) {
     for (const entry of await readdir(directory, { recursive: true, withFileTypes: true })) {
@@ -59,7 +58,9 @@ async function runExport(outputDirectory: string, signal?: AbortSignal): Promise
     stream?.on('data', (chunk) => (output += chunk));
   const [exitCode] = await once(child, 'close');
   if (exitCode !== 0 || !existsSync(path.join(outputDirectory, 'index.html'))) {
-    throw new Error(`expo export failed with exit code ${exitCode}:\n${output}`);
+    throw new Error(
+      `expo export failed with exit code ${exitCode}:\n${stripVTControlCharacters(output)}`,
+    );
   }
 }
 
