@@ -73,6 +73,7 @@ export default function TabNavigator() {
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: { ...FONT_SIZES.caption, fontFamily: 'System', fontWeight: '500' },
+        tabBarBadgeStyle: { fontFamily: 'System', fontWeight: '600', color: colors.white },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >

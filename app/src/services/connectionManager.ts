@@ -59,10 +59,12 @@ export function createConnectionManager(options: ConnectionOptions): ConnectionM
   let unsubscribeDevice: (() => void) | undefined;
 
   function applyDeviceState(): void {
-    const { isForeground, hasNetwork } = deviceStore.getState();
+    const { isForeground, hasNetwork, isServerReachable } = deviceStore.getState();
     const isIdle = !socket.active || retryTimer.isScheduled();
     retryTimer.reset();
-    if (!hasNetwork) store.setState({ isOffline: true });
+    if (!hasNetwork || (isServerReachable === false && !socket.connected)) {
+      store.setState({ isOffline: true });
+    }
     if (!isForeground || !hasNetwork) socket.disconnect();
     else if (isIdle) socket.connect();
   }

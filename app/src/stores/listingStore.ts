@@ -39,6 +39,8 @@ export interface Listing {
   /** Continues after a restart. Resolves to true if it recovered a photo from the camera. */
   resumeDraft(): Promise<boolean>;
   skipReading(): void;
+  /** Reads the photo again, because suggested values are in the member's currency. */
+  refreshSuggestion(): void;
   editFields(edits: Partial<ItemFormFields>): void;
   selectOption(optionIndex: number): void;
   /** Keeps the draft if it rejects. */
@@ -169,10 +171,12 @@ export async function loadListing(options: ListingOptions): Promise<Listing> {
   }
 
   async function postDraft(values: ItemFormValues): Promise<Item> {
-    let item = await createItem(values).catch((error: unknown) => {
+    let item = await createItem(values).catch(async (error: unknown) => {
       if (!hasErrorCode(error, 'PHOTO_NOT_FOUND')) throw error;
-      // The server deletes an upload that backs no item after a day.
+      // After a day the server deletes an unused upload, and the suggestion that it stored with it.
       updateDraft({ upload: null });
+      const { photoKey } = await ensureUpload();
+      await api.suggestItem({ body: { photoKey } }).catch(() => undefined);
       return createItem(values);
     });
     // If an earlier Post lost its response, the server returns that item without later edits.
@@ -197,6 +201,12 @@ export async function loadListing(options: ListingOptions): Promise<Listing> {
       return asset !== undefined;
     },
     skipReading: () => updateDraft({ stage: 'review' }),
+    refreshSuggestion() {
+      const { draft } = store.getState();
+      if (!draft?.options.length) return;
+      replaceDraft({ ...draft, stage: 'reading', options: [] });
+      void readPhoto(null);
+    },
     editFields: (edits) => updateDraft({ edits: { ...store.getState().draft?.edits, ...edits } }),
     selectOption(selectedOptionIndex) {
       const { title, category, value, ...edits } = getDraft().edits;

@@ -56,7 +56,9 @@ function StackLayer({ isTop, entryDirection, ...cardProps }: StackLayerProps) {
     <Animated.View
       aria-hidden={!isTop}
       testID={isTop ? 'top-card' : undefined}
-      style={[styles.layer, style]}
+      // An animated style is inline on the web, where CSS has no box-none.
+      pointerEvents="box-none"
+      style={[StyleSheet.absoluteFill, style]}
     >
       <SwipeCard key={swipeState.undoCount} {...cardProps} />
     </Animated.View>
@@ -71,7 +73,7 @@ export default function CardStack(handlers: Omit<CardFaceProps, 'card'>) {
   if (lastAction?.kind === 'swipe') layerCards.push(lastAction.card);
 
   return (
-    <View style={styles.layer} className="web:touch-none web:select-none">
+    <View pointerEvents="box-none" className="absolute inset-0 web:touch-none web:select-none">
       {layerCards.map((card) => {
         const action = lastAction?.card.id === card.id ? lastAction : undefined;
         return (
@@ -88,7 +90,3 @@ export default function CardStack(handlers: Omit<CardFaceProps, 'card'>) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  layer: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
-});

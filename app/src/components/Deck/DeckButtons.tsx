@@ -1,3 +1,4 @@
+import type { DeckCard } from '@fairsies/contract';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { useDeckActions, useDeckState } from '../../hooks/useDeck';
@@ -5,7 +6,7 @@ import { Icon, IconButton } from '../Common';
 
 const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
-export default function DeckButtons() {
+export default function DeckButtons({ onOpen }: { onOpen: (card: DeckCard) => void }) {
   const { swipeCard, undoSwipe } = useDeckActions();
   const topCard = useDeckState((state) => state.cards[0]);
   const canUndo = useDeckState((state) => state.history.length > 0);
@@ -41,7 +42,14 @@ export default function DeckButtons() {
       >
         <Icon name="heart" size={size / 2} color="surface" />
       </Pressable>
-      <View className="w-touch" />
+      <IconButton
+        icon="information"
+        variant="outlined"
+        color="secondary"
+        accessibilityLabel="Details"
+        isDisabled={!topCard}
+        onPress={() => topCard && onOpen(topCard)}
+      />
     </View>
   );
 }

@@ -29,7 +29,7 @@ function MatchedItem({ item, side }: { item: PublicItem | null; side: number }) 
           <Text variant="label" numberOfLines={1}>
             {item?.title}
           </Text>
-          <Text variant="caption" color="secondary" numberOfLines={1}>
+          <Text variant="caption" color="secondary" className="text-center">
             {item && `Value ${formatValue(item)}`}
           </Text>
         </View>
@@ -81,7 +81,7 @@ export default function MatchMoment({ match, onSayHello, onDismiss }: MatchMomen
                 fair.
               </Text>
             </View>
-            <View key={match.id} className="flex-row items-center justify-center gap-1 px-2">
+            <View key={match.id} className="flex-row items-center justify-center gap-3 px-1">
               <MatchedItem item={match.myItem} side={-1} />
               <MatchedItem item={match.theirItem} side={1} />
               <View className="absolute h-14 w-14 items-center justify-center rounded-full border-4 border-surface bg-fair">

@@ -7,7 +7,7 @@ import { useConnectionEvent } from '../../hooks/useConnection';
 import { Icon, Text } from '../Common';
 
 /** A full photo that would keep less than this share when cropped is shown whole instead. */
-const MIN_VISIBLE_SHARE = 0.72;
+const MIN_VISIBLE_SHARE = 0.66;
 
 type PhotoFields = Pick<PublicItem, 'thumbUrl'> &
   Partial<Pick<PublicItem, 'photoUrl' | 'thumbHash' | 'photoWidth' | 'photoHeight'>>;

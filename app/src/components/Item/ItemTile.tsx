@@ -24,9 +24,9 @@ export default function ItemTile({ item, onPress }: ItemTileProps) {
       role="button"
       aria-label={labels.join(', ')}
       onPress={onPress}
-      className="p-1.5 active:opacity-70"
+      className="grow p-1.5 active:opacity-70"
     >
-      <Card>
+      <Card className="grow">
         <View className="aspect-square items-start justify-between p-2">
           <ItemPhoto item={item} className="absolute inset-0" />
           <ItemStatusPill status={status} />
@@ -42,7 +42,7 @@ export default function ItemTile({ item, onPress }: ItemTileProps) {
           <Text variant="cardTitle" numberOfLines={1}>
             {title}
           </Text>
-          <Text variant="small" color="secondary" numberOfLines={1}>
+          <Text variant="small" color="secondary">
             {valueLabel}
           </Text>
         </View>

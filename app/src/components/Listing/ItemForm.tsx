@@ -1,11 +1,12 @@
-import { adjustValueForCondition, CATEGORIES, CONDITIONS } from '@fairsies/contract';
+import { adjustValueForCondition, CATEGORIES } from '@fairsies/contract';
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { Keyboard, View, type TextInput } from 'react-native';
 
-import { CATEGORY_ICONS, CATEGORY_LABELS, CONDITION_LABELS } from '../../config/labels';
+import { CATEGORY_ICONS, CATEGORY_LABELS } from '../../config/labels';
 import { validateItemForm, type ItemFormFields, type ItemFormValues } from '../../utils/itemForm';
 import { showToast } from '../../utils/showToast';
-import { Card, Chip, FormField, PickerField, TextField } from '../Common';
+import { Card, PickerField, TextField } from '../Common';
+import ConditionField from './ConditionField';
 import ValueField from './ValueField';
 
 const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({ value, label: CATEGORY_LABELS[value] }));
@@ -102,18 +103,7 @@ export default function ItemForm({
         lockReason={valueLockReason}
         {...getTextFieldProps('value')}
       />
-      <FormField label="Condition">
-        <View role="radiogroup" aria-label="Condition" className="flex-row flex-wrap gap-x-2">
-          {CONDITIONS.map((condition) => (
-            <Chip
-              key={condition}
-              label={CONDITION_LABELS[condition]}
-              isSelected={condition === fields.condition}
-              onPress={() => onChange({ condition })}
-            />
-          ))}
-        </View>
-      </FormField>
+      <ConditionField value={fields.condition} onChange={(condition) => onChange({ condition })} />
       <TextField
         ref={descriptionRef}
         label="Description (optional)"

@@ -38,7 +38,7 @@ export default function WantRow({ want, onPress, onRemove, onOpenChat }: WantRow
           <Text variant="cardTitle" numberOfLines={1}>
             {want.title}
           </Text>
-          <Text variant="small" color="secondary" numberOfLines={1}>
+          <Text variant="small" color="secondary">
             {summary}
           </Text>
           <Text variant="badge" color={status.color} numberOfLines={2}>

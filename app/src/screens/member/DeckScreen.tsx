@@ -1,3 +1,4 @@
+import type { DeckCard } from '@fairsies/contract';
 import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -26,6 +27,8 @@ export default function DeckScreen({ navigation }: TabScreenProps<'Deck'>) {
   const [isRadiusSheetVisible, setIsRadiusSheetVisible] = useState(false);
   const [safetyRequest, setSafetyRequest] = useState<SafetyRequest | null>(null);
   useFocusEffect(deck.revalidate);
+
+  const handleOpen = (card: DeckCard) => navigation.navigate('ItemDetail', { card });
 
   return (
     <ScreenLayout
@@ -59,12 +62,9 @@ export default function DeckScreen({ navigation }: TabScreenProps<'Deck'>) {
       )}
       <View className="z-10 mx-gutter mt-2 flex-1">
         {!hasCards && <DeckPlaceholder />}
-        <CardStack
-          onOpen={(card) => navigation.navigate('ItemDetail', { card })}
-          onSafetyRequest={setSafetyRequest}
-        />
+        <CardStack onOpen={handleOpen} onSafetyRequest={setSafetyRequest} />
       </View>
-      <DeckButtons />
+      <DeckButtons onOpen={handleOpen} />
 
       <RadiusSheet
         isVisible={isRadiusSheetVisible}
