@@ -64,6 +64,11 @@ export async function createHttpServer(
     void reply.headers({ 'x-request-id': request.id, 'cache-control': 'no-store' });
   });
 
+  // Node closes only the connections that are idle when shutdown starts, and waits for the others.
+  server.addHook('onResponse', async () => {
+    if (!server.server.listening) server.server.closeIdleConnections();
+  });
+
   await server.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   await server.register(cors, {
     origin: config.webOrigins,

@@ -43,10 +43,10 @@ export const START_POSITION: DeckPosition = [
 const FIRST_RING_WIDTH_KM = 2;
 const RING_GROWTH_FACTOR = 2.5;
 
-function buildChordExpression(center: Position): SQL {
+/** Returns the squared chord from `center` to the unit vector in the columns `x`, `y` and `z`. */
+export function buildChordExpression(center: Position): SQL {
   const { x, y, z } = getUnitVector(center);
-  return sql`(cell.x - ${x}) * (cell.x - ${x}) + (cell.y - ${y}) * (cell.y - ${y})
-    + (cell.z - ${z}) * (cell.z - ${z})`;
+  return sql`(x - ${x}) * (x - ${x}) + (y - ${y}) * (y - ${y}) + (z - ${z}) * (z - ${z})`;
 }
 
 /** Splits the rest of the deck after `position` into concentric rings, for each stored tier in turn. */
@@ -120,7 +120,7 @@ export async function listNearbyEntries(
 }
 
 /** Lists the items whose owner wants one of `offeredItems` that is fair for them. */
-export async function listWouldMatchEntries(
+async function listWouldMatchEntries(
   database: Database,
   criteria: DeckCriteria,
   offeredItems: readonly OfferedItem[],
@@ -158,23 +158,19 @@ export async function listWouldMatchEntries(
   return rows;
 }
 
-/** Lists a page of the deck in its final order. */
+/** Lists a page of the deck in its final order. `listNearby` supplies the stored tiers. */
 export async function listDeckEntries(
   database: Database,
   criteria: DeckCriteria,
   offeredItems: readonly OfferedItem[],
   page: PageRequest<DeckPosition>,
+  listNearby = listNearbyEntries,
 ): Promise<DeckEntry[]> {
   const entries = await listWouldMatchEntries(database, criteria, offeredItems, page);
   const limit = page.limit - entries.length;
   if (limit === 0) return entries;
   const exclusion = sql`not ${buildWouldMatchCondition(criteria.viewerId, offeredItems)}`;
   return entries.concat(
-    await listNearbyEntries(
-      database,
-      criteria,
-      { ...page, limit },
-      exclusion.if(offeredItems.length > 0),
-    ),
+    await listNearby(database, criteria, { ...page, limit }, exclusion.if(offeredItems.length > 0)),
   );
 }

@@ -7,23 +7,24 @@ import { readPhotoFile, storePhoto } from './mediaService';
 
 async function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
   const { fileField } = API_ROUTES.uploadPhoto;
-  try {
-    const file = await request.file({
-      limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 1024 },
-    });
-    if (file?.fieldname === fileField) return await file.toBuffer();
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new ApiError(
-        'PHOTO_TOO_LARGE',
-        `A photo can be at most ${MAX_PHOTO_BYTES / 1024 ** 2} MB`,
-      );
-    }
-  }
-  throw new ApiError(
-    'INVALID_REQUEST',
-    `Send one whole file in the multipart field "${fileField}"`,
-  );
+  const throwMalformedError = (): never => {
+    throw new ApiError(
+      'INVALID_REQUEST',
+      `Send one whole file in the multipart field "${fileField}"`,
+    );
+  };
+  // The plugin's own size error misses a file that ends just past the limit; `truncated` does not.
+  const limits = { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 10, fieldSize: 1024 };
+  const part = await request.file({ limits, throwFileSizeLimit: false }).catch(throwMalformedError);
+  if (part?.fieldname !== fileField) return throwMalformedError();
+
+  const bytes = await part.toBuffer().catch(throwMalformedError);
+  if (part.file.truncated)
+    throw new ApiError(
+      'PHOTO_TOO_LARGE',
+      `A photo can be at most ${MAX_PHOTO_BYTES / 1024 ** 2} MB`,
+    );
+  return bytes;
 }
 
 export function createMediaRoutes(
