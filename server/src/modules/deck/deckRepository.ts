@@ -128,6 +128,7 @@ async function listWouldMatchEntries(
 ): Promise<DeckEntry[]> {
   const [afterTier, afterChord, afterCellId, afterItemId] = after;
   if (afterTier !== DECK_TIERS.wouldMatch || offeredItems.length === 0) return [];
+  // Candidates are few, so probing for each one's swipe is cheaper than hashing all of the viewer's.
   const { rows } = await database.execute<DeckEntry>(sql`
     select id as "itemId", json_build_array(${afterTier}::int, chord, cell_id, id) as position
     from (
@@ -146,7 +147,9 @@ async function listWouldMatchEntries(
         select item.id, item.cell_id from items item
         where item.owner_id = demand.swiper_id and item.deck_tier <> ${DECK_TIERS.excluded}
           and item.currency = demand.currency and item.value <@ demand.fair_values
-          and ${buildEligibilityCondition({ ...criteria, offeredValues: [] })}
+          and ${buildEligibilityCondition({ ...criteria, offeredValues: [], includesSwiped: true })}
+          and not exists (
+            select from swipes where swiper_id = ${criteria.viewerId} and item_id = item.id offset 0)
         offset 0
       ) item
       offset 0

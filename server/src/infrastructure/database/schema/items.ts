@@ -118,12 +118,26 @@ export const items = pgTable(
 export type ItemRow = typeof items.$inferSelect;
 
 /** The grid cells that hold or held an item. `x`, `y` and `z` are the centre's unit vector. */
-export const deckCells = pgTable('deck_cells', {
-  id: integer().primaryKey(),
-  categoryMask: integer().notNull(),
-  x: doublePrecision().notNull(),
-  y: doublePrecision().notNull(),
-  z: doublePrecision().notNull(),
-  valueMask: integer().notNull(),
-});
+export const deckCells = pgTable(
+  'deck_cells',
+  {
+    id: integer().primaryKey(),
+    valueMask: integer().notNull(),
+    categoryMask: integer().notNull(),
+    x: doublePrecision().notNull(),
+    y: doublePrecision().notNull(),
+    z: doublePrecision().notNull(),
+  },
+  // Rows lie in insertion order; this index holds neighboring cells side by side.
+  (table) => [
+    index('deck_cells_covering_index').on(
+      table.id,
+      table.valueMask,
+      table.categoryMask,
+      table.x,
+      table.y,
+      table.z,
+    ),
+  ],
+);
 export type DeckCellRow = typeof deckCells.$inferSelect;
