@@ -48,6 +48,7 @@ test('a drag shows its stamp and records its direction, and a short drag records
   await createNumberedItems(ben, 3);
   const page = await openApp(ana);
   const firstTitle = await getTopCardTitle(page);
+  await expectNoSeriousViolations(page);
 
   await dragTopCard(page, -28);
   await page.mouse.up();

@@ -1,6 +1,7 @@
 import { MAX_PHOTO_BYTES } from '@fairsies/contract';
 import { failingSuggester } from '@fairsies/dev/server/fixedSuggester';
 import { createTestMember } from '@fairsies/dev/testing/testMember';
+import { readHeicFixture } from '@fairsies/server/modules/media/fixtures/testPhotos';
 import sharp from 'sharp';
 
 import { expectNoSeriousViolations } from './support/accessibility';
@@ -230,8 +231,8 @@ test('a photo is resized upright, and its transparent pixels do not turn black',
       buffer: await createImage(1600, 1200).jpeg().withMetadata({ orientation: 6 }).toBuffer(),
     },
     { mimeType: 'image/png', buffer: await createImage(1600, 400, '#00000000').png().toBuffer() },
-    // Chromium cannot decode TIFF, so this file is uploaded unchanged.
-    { mimeType: 'image/tiff', buffer: await createImage(300, 200).tiff().toBuffer() },
+    // Chromium cannot decode HEIC, so this file is uploaded unchanged.
+    { mimeType: 'image/heic', buffer: await readHeicFixture() },
   ];
   const page = await openApp(ana);
 

@@ -2,11 +2,13 @@ import type { DeckCard, SwipeDirection, WiderRadius } from '@fairsies/contract';
 import { useFocusEffect } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useAccount, useMember } from '../context/AccountContext';
 import { queryKeys } from '../services/queryClient';
 import type { DeckState } from '../stores/deckStore';
+import { describeCard } from '../utils/describeCard';
 import { playHaptic } from '../utils/haptics';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 
@@ -28,19 +30,20 @@ export function useDeckState<Slice>(selector: (state: DeckState) => Slice): Slic
 export function useDeckActions(): DeckActions {
   const { deck } = useAccount();
   return useMemo(() => {
-    const isDragging = (): boolean => deck.store.getState().draggedCardId !== null;
+    function runButtonAction(action: () => void): void {
+      if (deck.store.getState().draggedCardId !== null) return;
+      action();
+      const [topCard] = deck.store.getState().cards;
+      if (topCard) AccessibilityInfo.announceForAccessibility(describeCard(topCard));
+    }
     function commitDrag(card: DeckCard, direction: SwipeDirection): void {
       deck.swipeCard(card, direction);
       playHaptic(direction);
     }
     return {
       commitDrag,
-      swipeCard(card, direction) {
-        if (!isDragging()) commitDrag(card, direction);
-      },
-      undoSwipe() {
-        if (!isDragging()) deck.undoSwipe();
-      },
+      swipeCard: (card, direction) => runButtonAction(() => commitDrag(card, direction)),
+      undoSwipe: () => runButtonAction(deck.undoSwipe),
       setDragging: deck.setDragging,
     };
   }, [deck]);

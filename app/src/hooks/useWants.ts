@@ -1,10 +1,11 @@
-import type { ListingHint, Want } from '@fairsies/contract';
+import type { Want } from '@fairsies/contract';
 import { useInfiniteQuery, useQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import { useAccount } from '../context/AccountContext';
 import { queryKeys } from '../services/queryClient';
 import { getQueuedActions } from '../stores/offlineQueue';
+import { formatValue } from '../utils/formatValue';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 
 /** Lists the member's wants, without those whose removal is still queued. */
@@ -23,11 +24,14 @@ export function useWants(): UseInfiniteQueryResult<Want[]> {
   });
 }
 
-export function useListingHint(): ListingHint | null | undefined {
+/** Says what to list next, when the member has wants that none of their items is fair for. */
+export function useListingHint(): string | null {
   const { api } = useAccount();
   useRefetchOnFocus(queryKeys.listingHint);
-  return useQuery({
+  const hint = useQuery({
     queryKey: queryKeys.listingHint,
     queryFn: ({ signal }) => api.getListingHint({ signal }),
   }).data?.hint;
+  if (!hint) return null;
+  return `Something worth about ${formatValue(hint)} would be fair for ${hint.wantCount} of your wants`;
 }

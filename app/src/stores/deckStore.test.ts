@@ -1,6 +1,6 @@
 import { ConnectionError } from '@fairsies/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createTestCard, createTestStorage } from '../../testing/fixtures';
 import { loadDeck } from './deckStore';

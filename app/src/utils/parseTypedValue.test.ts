@@ -1,5 +1,5 @@
 import { getValueUnit } from '@fairsies/contract';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatFairRange, formatValue } from './formatValue';
 import { parseTypedValue } from './parseTypedValue';

@@ -1,9 +1,8 @@
 import type { DeckCard } from '@fairsies/contract';
 import { Pressable, View, type AccessibilityActionEvent } from 'react-native';
 
-import { CATEGORY_LABELS, CONDITION_LABELS } from '../../config/labels';
 import { useDeckActions } from '../../hooks/useDeck';
-import { formatValue } from '../../utils/formatValue';
+import { describeCard } from '../../utils/describeCard';
 import { Avatar, Card, Text } from '../Common';
 import FairForBadge from '../Item/FairForBadge';
 import ItemPhoto from '../Item/ItemPhoto';
@@ -19,23 +18,13 @@ const ACCESSIBILITY_ACTIONS = [
 
 export interface CardFaceProps {
   card: DeckCard;
+  /** Only the top card takes keyboard focus. */
+  isTop: boolean;
   onOpen: (card: DeckCard) => void;
   onSafetyRequest: (request: SafetyRequest) => void;
 }
 
-function describeCard(card: DeckCard): string {
-  return [
-    card.title,
-    `value ${formatValue(card)}`,
-    CATEGORY_LABELS[card.category],
-    CONDITION_LABELS[card.condition],
-    `from ${card.owner.displayName}`,
-    `${card.distanceKm} km away`,
-    ...(card.fairFor ? [`fair for your ${card.fairFor.title}`] : []),
-  ].join(', ');
-}
-
-export default function CardFace({ card, onOpen, onSafetyRequest }: CardFaceProps) {
+export default function CardFace({ card, isTop, onOpen, onSafetyRequest }: CardFaceProps) {
   const { swipeCard, undoSwipe } = useDeckActions();
   const handleAccessibilityAction = ({ nativeEvent: { actionName } }: AccessibilityActionEvent) => {
     if (actionName === 'want' || actionName === 'pass') swipeCard(card, actionName);
@@ -46,6 +35,7 @@ export default function CardFace({ card, onOpen, onSafetyRequest }: CardFaceProp
     <Card className="flex-1">
       <Pressable
         role="button"
+        tabIndex={isTop ? 0 : -1}
         aria-label={describeCard(card)}
         accessibilityHint="Opens the details"
         accessibilityActions={ACCESSIBILITY_ACTIONS}
@@ -89,6 +79,7 @@ export default function CardFace({ card, onOpen, onSafetyRequest }: CardFaceProp
       </Pressable>
       <CardSafetyButtons
         card={card}
+        isDisabled={!isTop}
         onRequest={onSafetyRequest}
         className="absolute right-2 top-2"
       />

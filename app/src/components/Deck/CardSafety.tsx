@@ -14,21 +14,29 @@ export interface SafetyRequest {
 interface CardSafetyButtonsProps {
   card: DeckCard;
   onRequest: (request: SafetyRequest) => void;
+  isDisabled?: boolean;
   className?: string;
 }
 
-export function CardSafetyButtons({ card, onRequest, className = '' }: CardSafetyButtonsProps) {
+export function CardSafetyButtons({
+  card,
+  onRequest,
+  isDisabled,
+  className = '',
+}: CardSafetyButtonsProps) {
   return (
     <View className={`flex-row gap-1.5 ${className}`}>
       <IconButton
         icon="flag-outline"
         variant="overlay"
+        isDisabled={isDisabled}
         accessibilityLabel="Report"
         onPress={() => onRequest({ card, sheet: 'report' })}
       />
       <IconButton
         icon="ban-outline"
         variant="overlay"
+        isDisabled={isDisabled}
         accessibilityLabel="Block"
         onPress={() => onRequest({ card, sheet: 'block' })}
       />

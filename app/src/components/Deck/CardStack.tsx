@@ -19,7 +19,6 @@ const NEXT_CARD_SCALE = 0.96;
 const TIMING = { duration: SWIPE_DURATION_MS, easing: Easing.out(Easing.cubic) };
 
 interface StackLayerProps extends SwipeCardProps {
-  isTop: boolean;
   /** The direction of the swipe that was undone to bring this card back. */
   entryDirection?: SwipeDirection;
 }
@@ -60,13 +59,13 @@ function StackLayer({ isTop, entryDirection, ...cardProps }: StackLayerProps) {
       pointerEvents="box-none"
       style={[StyleSheet.absoluteFill, style]}
     >
-      <SwipeCard key={swipeState.undoCount} {...cardProps} />
+      <SwipeCard key={swipeState.undoCount} isTop={isTop} {...cardProps} />
     </Animated.View>
   );
 }
 
 /** The next card, the top card and the card that is leaving. Each stays mounted as it moves up. */
-export default function CardStack(handlers: Omit<CardFaceProps, 'card'>) {
+export default function CardStack(handlers: Pick<CardFaceProps, 'onOpen' | 'onSafetyRequest'>) {
   const cards = useDeckState((state) => state.cards);
   const lastAction = useDeckState((state) => state.lastAction);
   const layerCards = cards.slice(0, VISIBLE_CARD_COUNT).reverse();

@@ -19,10 +19,11 @@ export interface SwipeCardProps extends CardFaceProps {
 
 /**
  * One draggable card. Each card has its own `Swiper`, because one that is given a changing array
- * loses its index. `Swiper` renders again only when `card` changes.
+ * loses its index. `Swiper` renders again only when its `cards` prop changes.
  */
 export default function SwipeCard({
   card,
+  isTop,
   exitDirection,
   onOpen,
   onSafetyRequest,
@@ -31,7 +32,7 @@ export default function SwipeCard({
   const threshold = useWindowDimensions().width / 4;
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
-  const swiperRef = useRef<Swiper<typeof card>>(null);
+  const swiperRef = useRef<Swiper<Pick<CardFaceProps, 'card' | 'isTop'>>>(null);
   const dragSamples = useRef<DragSample[]>([]);
   const hasLeft = useRef(false);
 
@@ -76,6 +77,7 @@ export default function SwipeCard({
     <>
       <CardFace
         card={card}
+        isTop={isTop}
         onOpen={() => isTap() && onOpen(card)}
         onSafetyRequest={(request) => isTap() && onSafetyRequest(request)}
       />
@@ -87,7 +89,7 @@ export default function SwipeCard({
   return (
     <Swiper
       ref={swiperRef}
-      cards={[card]}
+      cards={[{ card, isTop }]}
       renderCard={() => content}
       backgroundColor="transparent"
       cardStyle={styles.card}

@@ -33,13 +33,13 @@ export default function ItemEditor({ item, onClose }: ItemEditorProps) {
   const [unconfirmedUpdate, setUnconfirmedUpdate] = useState<ItemUpdate | null>(null);
   const [isDeleteSheetVisible, setIsDeleteSheetVisible] = useState(false);
 
-  const savedFields = getItemFields(item);
-  const fields = { ...savedFields, ...edits };
   const isSaved = saveMutation.isSuccess;
   const isMatched = item.status === 'matched';
   const isPaused = item.status === 'paused';
   const isPausable = item.status === 'active' || isPaused;
   const isEditable = isPausable || isMatched;
+  const savedFields = getItemFields(item);
+  const fields = { ...savedFields, ...edits, ...(isMatched && { value: savedFields.value }) };
 
   // This runs after the render that disables DiscardGuard.
   useEffect(() => {

@@ -27,7 +27,11 @@ export default function ItemPreview({ item, caption }: ItemPreviewProps) {
         onPress={() => setIsSheetVisible(true)}
         className="flex-1 flex-row items-center gap-2 active:opacity-70"
       >
-        <ItemPhoto item={item} variant="thumbnail" className="h-12 w-12 rounded-control" />
+        <ItemPhoto
+          item={item}
+          variant="thumbnail"
+          className="h-12 w-10 rounded-control min-[360px]:w-12"
+        />
         <View className="flex-1">
           <Text variant="caption" color="secondary" numberOfLines={1}>
             {caption}
@@ -36,8 +40,8 @@ export default function ItemPreview({ item, caption }: ItemPreviewProps) {
             {getItemTitle(item)}
           </Text>
           {item && (
-            <Text variant="caption" color="secondary" numberOfLines={1}>
-              {formatValue(item)} value
+            <Text variant="caption" color="secondary">
+              Value {formatValue(item)}
             </Text>
           )}
         </View>

@@ -109,6 +109,8 @@ export default function ItemForm({
         label="Description (optional)"
         placeholder="Size, age, marks: whatever you would want to know"
         multiline
+        // iOS scrolls a multiline input above the keyboard only if it does not scroll itself.
+        scrollEnabled={false}
         value={fields.description}
         {...getTextFieldProps('description')}
       />

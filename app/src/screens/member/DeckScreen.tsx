@@ -1,9 +1,9 @@
 import type { DeckCard } from '@fairsies/contract';
 import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Banner, Chip, ScreenLayout } from '../../components/Common';
+import { Banner, Chip, IconButton, ScreenLayout } from '../../components/Common';
 import { CardSafetySheets, type SafetyRequest } from '../../components/Deck/CardSafety';
 import CardStack from '../../components/Deck/CardStack';
 import CategoryFilter from '../../components/Deck/CategoryFilter';
@@ -23,11 +23,13 @@ export default function DeckScreen({ navigation }: TabScreenProps<'Deck'>) {
   const selectedCategory = useDeckState((state) => state.filter.category);
   const radiusKm = useDeckRadius();
   const needsItem = useMyItems().data?.every((item) => item.status !== 'active');
+  const hasLargeText = useWindowDimensions().fontScale > 1.2;
   const startListing = useStartListing();
   const [isRadiusSheetVisible, setIsRadiusSheetVisible] = useState(false);
   const [safetyRequest, setSafetyRequest] = useState<SafetyRequest | null>(null);
   useFocusEffect(deck.revalidate);
 
+  const openWants = () => navigation.navigate('Wants');
   const handleOpen = (card: DeckCard) => navigation.navigate('ItemDetail', { card });
 
   return (
@@ -43,7 +45,11 @@ export default function DeckScreen({ navigation }: TabScreenProps<'Deck'>) {
             trailingIcon="chevron-down"
             onPress={() => setIsRadiusSheetVisible(true)}
           />
-          <Chip label="Wants" icon="heart-outline" onPress={() => navigation.navigate('Wants')} />
+          {hasLargeText ? (
+            <IconButton icon="heart-outline" accessibilityLabel="Wants" onPress={openWants} />
+          ) : (
+            <Chip label="Wants" icon="heart-outline" onPress={openWants} />
+          )}
         </View>
       }
     >
