@@ -6,15 +6,9 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 import { COLORS } from './src/config/theme';
 
-const {
-  API_URL = '',
-  APP_ID = 'app.fairsies',
-  BUILD_NUMBER = '1',
-  BUGSNAG_API_KEY,
-  GOOGLE_SERVICES_FILE,
-} = process.env;
-
-const apiUrl = URL.parse(API_URL);
+const appId = process.env.APP_ID ?? 'app.fairsies';
+const buildNumber = process.env.BUILD_NUMBER ?? '1';
+const apiUrl = URL.parse(process.env.API_URL ?? '');
 if (apiUrl?.protocol !== 'https:') {
   throw new Error("Set API_URL to the server's PUBLIC_URL, such as https://api.example.com");
 }
@@ -27,18 +21,18 @@ export default {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  extra: { apiUrl: apiUrl.href.replace(/\/+$/, ''), bugsnagApiKey: BUGSNAG_API_KEY },
+  extra: { apiUrl: apiUrl.href.replace(/\/+$/, ''), bugsnagApiKey: process.env.BUGSNAG_API_KEY },
   ios: {
-    bundleIdentifier: APP_ID,
-    buildNumber: BUILD_NUMBER,
+    bundleIdentifier: appId,
+    buildNumber,
     associatedDomains: [`webcredentials:${apiUrl.hostname}`],
     config: { usesNonExemptEncryption: false },
     infoPlist: { NSLocationDefaultAccuracyReduced: true },
   },
   android: {
-    package: APP_ID,
-    versionCode: Number(BUILD_NUMBER),
-    googleServicesFile: GOOGLE_SERVICES_FILE,
+    package: appId,
+    versionCode: Number(buildNumber),
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',

@@ -5,9 +5,11 @@ import type { CrashReporter } from '../types/adapters';
 /** An error message can quote any value, so only the class and the stack frames are kept. */
 function scrubEvent(event: Event): void {
   for (const error of event.errors) {
+    // The lines of a multi-line message can be parsed as frames.
+    error.stacktrace = error.stacktrace.filter(
+      ({ file }) => file && !error.errorMessage.includes(file),
+    );
     error.errorMessage = '';
-    // The lines of a multi-line message can be parsed as frames, which then have no column.
-    error.stacktrace = error.stacktrace.filter((frame) => frame.columnNumber !== undefined);
   }
 }
 

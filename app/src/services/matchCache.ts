@@ -65,7 +65,7 @@ export function cacheMessage(queryClient: QueryClient, message: Message, memberI
   const isIncoming = message.senderId !== memberId;
   updateCachedMatch(queryClient, message.matchId, (match) =>
     message.sequence > (match.lastMessage?.sequence ?? 0)
-      ? { ...match, lastMessage: message, unreadCount: isIncoming ? match.unreadCount + 1 : 0 }
+      ? { ...match, lastMessage: message, unreadCount: match.unreadCount + (isIncoming ? 1 : 0) }
       : match,
   );
   if (isIncoming) restartQueries(queryClient, queryKeys.matchSummary);

@@ -25,7 +25,7 @@ export default function EmailForm({ defaultEmail, onCodeSent }: EmailFormProps) 
     <>
       <Introduction
         title="Sign in or join"
-        message="We'll e-mail you a code. No password needed."
+        message="We'll e-mail you a code, so there's no password to remember."
       />
       <Card className="gap-gutter p-5">
         <ControlledTextField

@@ -13,7 +13,7 @@ export default function Introduction({ title, message }: IntroductionProps) {
       <Text variant="title" role="heading" className="text-center">
         {title}
       </Text>
-      <Text color="secondary" className="text-center">
+      <Text color="secondary" className="max-w-[272px] self-center text-center">
         {message}
       </Text>
     </View>

@@ -1,4 +1,5 @@
 import type { Match } from '@fairsies/contract';
+import { View } from 'react-native';
 
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useMessageHistory, useReadReceipt } from '../../hooks/useMessages';
@@ -15,9 +16,11 @@ export default function Conversation({ match }: { match: Match }) {
   return (
     <>
       {!isKeyboardVisible && <MatchHeader match={match} />}
-      <QueryBoundary query={historyQuery} skeleton={<ChatSkeleton />}>
-        {({ messages }) => <MessageList match={match} messages={messages} />}
-      </QueryBoundary>
+      <View className="flex-1 border-t border-border bg-background">
+        <QueryBoundary query={historyQuery} skeleton={<ChatSkeleton />}>
+          {({ messages }) => <MessageList match={match} messages={messages} />}
+        </QueryBoundary>
+      </View>
     </>
   );
 }

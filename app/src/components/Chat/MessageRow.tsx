@@ -46,7 +46,7 @@ export default function MessageRow({ row, onDiscard }: MessageRowProps) {
         <Banner
           tone="reminder"
           icon="hand-left-outline"
-          message="Fairsies is for swaps only. Never send or ask for money."
+          message="Fairsies is for swaps only. Never send or ask for money, and report anyone who insists."
           className="mb-0.5"
         />
       )}

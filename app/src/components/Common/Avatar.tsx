@@ -32,7 +32,14 @@ export default function Avatar({ name, url, size = 40 }: AvatarProps) {
       ) : (
         <Icon name="person" size={size * 0.45} color="accent" />
       )}
-      {!!url && <Image source={url} alt="" recyclingKey={url} style={StyleSheet.absoluteFill} />}
+      {!!url && (
+        <Image
+          source={url}
+          accessibilityLabel=""
+          recyclingKey={url}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }

@@ -23,7 +23,7 @@ export default function EmptyState({ icon, title, message, action, children }: E
         {title}
       </Text>
       {!!message && (
-        <Text color="secondary" className="max-w-80 text-center">
+        <Text color="secondary" className="max-w-72 text-center">
           {message}
         </Text>
       )}

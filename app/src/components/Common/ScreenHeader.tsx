@@ -24,6 +24,7 @@ export default function ScreenHeader({ title, onBack, headerRight }: ScreenHeade
             role="heading"
             numberOfLines={1}
             maxFontSizeMultiplier={1.5}
+            className="text-left"
           >
             {title}
           </Text>

@@ -77,7 +77,8 @@ export default function Sheet(props: SheetProps) {
       aria-label={content.title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" className="flex-1">
+      {/* Without tabIndex, a browser focuses a control that is still off screen and scrolls to it. */}
+      <KeyboardAvoidingView behavior="padding" tabIndex={-1} className="flex-1 web:outline-none">
         <GestureHandlerRootView style={{ flex: 1, pointerEvents: isVisible ? 'auto' : 'none' }}>
           <BottomSheet
             ref={sheetRef}
@@ -89,6 +90,7 @@ export default function Sheet(props: SheetProps) {
             enableDynamicSizing={!isFullHeight}
             snapPoints={isFullHeight ? ['100%'] : undefined}
             enablePanDownToClose
+            overDragResistanceFactor={0}
             enableContentPanningGesture={false}
             backdropComponent={Backdrop}
             backgroundComponent={Background}

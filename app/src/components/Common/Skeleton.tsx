@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
 const PULSE = {
-  animationName: { to: { opacity: 0.45 } },
+  animationName: { to: { opacity: 0.55 } },
   animationDuration: '800ms',
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
@@ -14,7 +14,7 @@ export default function Skeleton({ className }: { className: string }) {
   return (
     <View aria-hidden className={`overflow-hidden ${className}`}>
       <Animated.View style={[{ flex: 1 }, !isMotionReduced && PULSE]}>
-        <View className="flex-1 bg-border/70" />
+        <View className="flex-1 bg-border" />
       </Animated.View>
     </View>
   );

@@ -23,7 +23,7 @@ function ToastCard({ icon, color, isVisible, text1, text2, onPress }: ToastCardP
       <Pressable
         role="button"
         onPress={onPress}
-        className="min-h-control flex-row items-center gap-3 rounded-card border border-border bg-surface px-gutter py-3 shadow-lg active:opacity-80"
+        className="min-h-control flex-row items-center gap-3 rounded-card border border-border bg-surface px-gutter py-3 shadow-lg shadow-black/20 active:opacity-80"
       >
         <Icon name={icon} size={24} color={color} />
         <View className="flex-1">

@@ -10,7 +10,7 @@ export default function PasskeyStep({ onSkip }: { onSkip: () => void }) {
   return (
     <SetupStep
       stepIndex={2}
-      title="Skip the code next time"
+      title="Sign in faster"
       message="A passkey signs you in with your face, fingerprint or screen lock."
       footer={
         <>

@@ -17,7 +17,7 @@ export default function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>
   return (
     <ScrollView bounces={false} className="bg-surface" contentContainerClassName="grow">
       <View className="min-h-48 grow bg-accent">
-        <Image source={welcomeImage} alt="" style={StyleSheet.absoluteFill} />
+        <Image source={welcomeImage} accessibilityLabel="" style={StyleSheet.absoluteFill} />
       </View>
       <View
         className="-mt-5 gap-3 rounded-t-sheet bg-surface p-6"

@@ -23,6 +23,7 @@ export default function ChatScreen({ navigation, route }: RootScreenProps<'Chat'
     <ScreenLayout
       key={matchId}
       title={match?.otherMember.displayName ?? 'Chat'}
+      background="surface"
       onBack={navigation.goBack}
       headerRight={match && <ChatSafetyButtons match={match} />}
       offlineMessage="You're offline. Messages will send later."
