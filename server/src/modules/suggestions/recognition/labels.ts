@@ -26,7 +26,7 @@ const COLOR_NOUNS: Record<Category, string> = {
 const COUNT_WORDS = { 2: 'two', 3: 'three', 4: 'four', 5: 'five', 6: 'six', 8: 'eight' };
 
 export function getTypeLabels(type: ItemType): Label[] {
-  return type.descriptions.map((text) => `used ${text} for sale\na photo of a ${text}`);
+  return type.descriptions.map((text) => `used ${text} for sale\n${text}`);
 }
 
 export function getNonItemLabel(description: string): Label {

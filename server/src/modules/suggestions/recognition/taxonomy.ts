@@ -21,6 +21,8 @@ export interface ItemType {
   name: string;
   /** Typical second-hand value in good condition. */
   valueUsd: number;
+  /** Prior weight: how often households give this type up, relative to the others. */
+  priorWeight: number;
   hasColor: boolean;
   brands: readonly Brand[];
   /** The plural, for types that are often given up as a set. */
@@ -34,6 +36,7 @@ export interface Taxonomy {
   nonItems: string[];
 }
 
+const PRIOR_WEIGHTS = { common: 5, normal: 1, rare: 0.2 };
 const NO_BRANDS: readonly Brand[] = [];
 
 const typeRowSchema = z.object({
@@ -41,6 +44,7 @@ const typeRowSchema = z.object({
   parent: z.string(),
   name: z.string().min(2),
   value_usd: z.coerce.number().positive(),
+  frequency: z.enum(['common', 'normal', 'rare']),
   has_color: z.stringbool(),
   brand_group: z.string(),
   set_name: z.string(),
@@ -86,6 +90,7 @@ export function loadTaxonomy(): Taxonomy {
         parent: row.parent ? getReference(typesById, row.parent, 'parent') : undefined,
         name: row.name,
         valueUsd: row.value_usd,
+        priorWeight: PRIOR_WEIGHTS[row.frequency],
         hasColor: row.has_color,
         brands: row.brand_group
           ? getReference(brandGroups, row.brand_group, 'brand_group')

@@ -11,7 +11,7 @@ import type { ItemType, Taxonomy } from './taxonomy';
 const MIN_ITEM_PROBABILITY = 0.5;
 const MIN_CATEGORY_PROBABILITY = 0.25;
 /** A subtype needs this share of its family's probability; otherwise the parent names the item. */
-const MIN_SUBTYPE_SHARE = 0.5;
+const MIN_SUBTYPE_SHARE = 0.6;
 const MIN_ALTERNATIVE_PROBABILITY = 0.002;
 const MAX_ALTERNATIVE_COUNT = 3;
 
@@ -49,7 +49,7 @@ export function classifyType(taxonomy: Taxonomy, scoreLabel: LabelScorer): Class
   const rankedTypes = rankByLogit([...taxonomy.types, ...taxonomy.nonItems], (entry) =>
     typeof entry === 'string'
       ? scoreLabel(getNonItemLabel(entry))
-      : Math.max(...getTypeLabels(entry).map(scoreLabel)),
+      : Math.max(...getTypeLabels(entry).map(scoreLabel)) + Math.log(entry.priorWeight),
   ).filter((entry): entry is Ranked<ItemType> => typeof entry.value !== 'string');
   if (sumProbabilities(rankedTypes) < MIN_ITEM_PROBABILITY) return null;
 
