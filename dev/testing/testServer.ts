@@ -1,19 +1,16 @@
 import { loadConfig } from '@fairsies/server/config';
 import type { ServerAdapters } from '@fairsies/server/context';
 import { createLogger } from '@fairsies/server/infrastructure/logger';
-import { DEFAULT_RATE_LIMITS, type RateLimits } from '@fairsies/server/infrastructure/rateLimiter';
+import type { RateLimits } from '@fairsies/server/infrastructure/rateLimiter';
 import { createServer, type RunningServer } from '@fairsies/server/server';
 import type pg from 'pg';
 
 import { fixedSuggester } from '../server/fixedSuggester';
 import type { MailInbox } from '../server/mailInbox';
 import { createTestEnvironment, findFreePort, type TestEnvironment } from './testEnvironment';
+import { UNLIMITED_RATE_LIMITS } from './unlimitedRateLimits';
 
 const MAX_LOG_LINE_COUNT = 20_000;
-
-export const UNLIMITED_RATE_LIMITS = Object.fromEntries(
-  Object.keys(DEFAULT_RATE_LIMITS).map((name) => [name, 1e9]),
-) as RateLimits;
 
 export interface TestServerOptions extends Partial<ServerAdapters> {
   environment?: Record<string, string>;
@@ -67,3 +64,4 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     },
   };
 }
+export { UNLIMITED_RATE_LIMITS };

@@ -5,10 +5,12 @@ import { createTestEnvironment, findFreePort } from '@fairsies/dev/testing/testE
 import { createTestMatch, uploadTestPhoto } from '@fairsies/dev/testing/testMember';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 
+import { bundleServer } from '../scripts/bundleServer';
 import { resolveServerPath } from '../src/infrastructure/serverPaths';
 
 const { variables, inbox, close } = await createTestEnvironment();
 afterAll(close);
+const buildDirectory = resolveServerPath('.data/test-build');
 const port = await findFreePort();
 const url = `http://127.0.0.1:${port}`;
 const environment = {
@@ -20,14 +22,14 @@ const environment = {
 };
 
 function runProgram(name, env, args = []) {
-  return spawnSync(process.execPath, [resolveServerPath(`dist/${name}.js`), ...args], {
+  return spawnSync(process.execPath, [`${buildDirectory}/${name}.js`, ...args], {
     env,
     encoding: 'utf8',
   });
 }
 
 beforeAll(async () => {
-  await import('../scripts/build');
+  await bundleServer(buildDirectory);
 });
 
 it.each([
@@ -49,7 +51,7 @@ it.each([
 });
 
 it('serves the API without a model, grants a moderator, and exits with 0 on SIGTERM', async () => {
-  const child = spawn(process.execPath, [resolveServerPath('dist/main.js')], {
+  const child = spawn(process.execPath, [`${buildDirectory}/main.js`], {
     env: environment,
     stdio: ['ignore', 'ignore', 'inherit'],
   });

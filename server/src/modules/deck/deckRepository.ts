@@ -138,9 +138,10 @@ async function listWouldMatchEntries(
       from (
         select want.swiper_id, offer.currency,
           range_agg(int4range(offer.min_value, offer.max_value, '[]')) as fair_values
-        from swipes want
-        join ${buildOfferRelation(offeredItems)} using (item_id)
-        where want.owner_id = ${criteria.viewerId} and want.direction = 'want'
+        from ${buildOfferRelation(offeredItems)}
+        cross join lateral (
+          select swiper_id from swipes where item_id = offer.item_id and direction = 'want' offset 0
+        ) want
         group by want.swiper_id, offer.currency
       ) demand
       cross join lateral (
