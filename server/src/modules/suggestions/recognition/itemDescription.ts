@@ -5,8 +5,8 @@ import type { ItemType } from './taxonomy';
 
 // A plain title is better than a wrong one, so each detail needs a high probability.
 const MIN_COLOR_PROBABILITY = 0.7;
-const MIN_BRAND_PROBABILITY = 0.8;
-const MIN_SET_PROBABILITY = 0.9;
+const MIN_BRAND_PROBABILITY = 0.85;
+const MIN_SET_PROBABILITY = 0.8;
 const MIN_COUNT_PROBABILITY = 0.6;
 /** A set is worth less than its pieces one by one. */
 const SET_VALUE_EXPONENT = 0.85;
@@ -58,7 +58,10 @@ export function describeItem(
   const brand = chooseOption(getBrandOptions(type), scoreLabel, MIN_BRAND_PROBABILITY);
   const itemSet = detectSet(type, scoreLabel);
 
-  const words = [color, brand?.name, itemSet ? type.setName : type.name].filter(Boolean);
+  const isColorInBrand = color && brand?.name.toLowerCase().startsWith(color);
+  const words = [!isColorInBrand && color, brand?.name, itemSet ? type.setName : type.name].filter(
+    Boolean,
+  );
   const suffix = itemSet?.isCountCertain ? `, set of ${itemSet.count}` : '';
   const valueFactor = (brand?.valueFactor ?? 1) * (itemSet?.count ?? 1) ** SET_VALUE_EXPONENT;
   return {

@@ -23,6 +23,8 @@ const COLOR_NOUNS: Record<Category, string> = {
   sports: 'piece of sports equipment',
   other: 'object',
 };
+// With only one wording for a single item, the many plural labels would outweigh it.
+const SINGULAR_PHRASES = ['a', 'a photo of a', 'a photo of one', 'a single', 'a close-up of a'];
 const COUNT_WORDS = { 2: 'two', 3: 'three', 4: 'four', 5: 'five', 6: 'six', 8: 'eight' };
 
 export function getTypeLabels(type: ItemType): Label[] {
@@ -52,7 +54,7 @@ export function getBrandOptions(type: ItemType): LabelledOption<Brand | undefine
 export function getCountOptions(type: ItemType): LabelledOption<number>[] {
   if (!type.setName) return [];
   return [
-    { value: 1, label: `a photo of one ${type.name}` },
+    ...SINGULAR_PHRASES.map((phrase) => ({ value: 1, label: `${phrase} ${type.name}` })),
     ...Object.entries(COUNT_WORDS).map(([count, word]) => ({
       value: Number(count),
       label: `a photo of ${word} ${type.setName}`,
