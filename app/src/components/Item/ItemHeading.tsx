@@ -7,14 +7,14 @@ import ItemValueLabel from './ItemValueLabel';
 
 export default function ItemHeading({ item }: { item: PublicItem }) {
   return (
-    <View className="flex-row items-start gap-3">
-      <View className="flex-1 gap-2">
-        <Text variant="headline" role="heading">
-          {item.title}
-        </Text>
-        <ItemTags item={item} />
+    <View className="gap-1">
+      <Text variant="headline" role="heading">
+        {item.title}
+      </Text>
+      <View className="flex-row items-center gap-3">
+        <ItemTags item={item} className="flex-1" />
+        <ItemValueLabel item={item} />
       </View>
-      <ItemValueLabel item={item} />
     </View>
   );
 }

@@ -42,5 +42,5 @@ export default function DraftPhoto({ draft, className, children }: DraftPhotoPro
 }
 
 const styles = StyleSheet.create({
-  backdrop: { position: 'absolute', width: '150%', height: '150%', opacity: 0.7 },
+  backdrop: { position: 'absolute', width: '200%', height: '200%', opacity: 0.7 },
 });

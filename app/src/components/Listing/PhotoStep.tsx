@@ -6,6 +6,8 @@ import type { PhotoProblem } from '../../services/photoPicker';
 import { Button, Icon, ScreenLayout, Text } from '../Common';
 import PhotoProblemBanner from './PhotoProblemBanner';
 
+/** About what the header, the buttons and the tab bar take. */
+const CHROME_HEIGHT = 280;
 const CORNER_CLASSES = [
   'left-0 top-0 rounded-tl-card border-l-4 border-t-4',
   'right-0 top-0 rounded-tr-card border-r-4 border-t-4',
@@ -15,10 +17,25 @@ const CORNER_CLASSES = [
 
 export default function PhotoStep({ problem }: { problem: PhotoProblem | null }) {
   const { listing } = useAccount();
-  const viewfinderSize = useWindowDimensions().height * 0.22;
+  const viewfinderSize = Math.max((useWindowDimensions().height - CHROME_HEIGHT) / 3, 64);
 
   return (
-    <ScreenLayout title="New listing" offlineMessage={LISTING_OFFLINE_MESSAGE} isScrollable>
+    <ScreenLayout
+      title="New listing"
+      offlineMessage={LISTING_OFFLINE_MESSAGE}
+      isScrollable
+      footer={
+        <>
+          <Button label="Take a photo" icon="camera" onPress={() => listing.addPhoto('camera')} />
+          <Button
+            label="Choose from library"
+            icon="images-outline"
+            variant="secondary"
+            onPress={() => listing.addPhoto('library')}
+          />
+        </>
+      }
+    >
       <PhotoProblemBanner problem={problem} />
       <View className="grow items-center justify-center gap-2 rounded-card bg-accent-soft p-5">
         <View
@@ -36,15 +53,6 @@ export default function PhotoStep({ problem }: { problem: PhotoProblem | null })
         <Text color="secondary" className="max-w-72 text-center">
           Show one item in good light. We suggest its title, category and value.
         </Text>
-      </View>
-      <View className="gap-2">
-        <Button label="Take a photo" icon="camera" onPress={() => listing.addPhoto('camera')} />
-        <Button
-          label="Choose from library"
-          icon="images-outline"
-          variant="secondary"
-          onPress={() => listing.addPhoto('library')}
-        />
       </View>
     </ScreenLayout>
   );

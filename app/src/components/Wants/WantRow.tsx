@@ -23,7 +23,7 @@ function getWantStatus(want: Want): { label: string; color: TextColor } {
 export default function WantRow({ want, onPress, onRemove, onOpenChat }: WantRowProps) {
   const { openMatchId } = want;
   const status = getWantStatus(want);
-  const summary = `Value ${formatValue(want)} · ${want.distanceKm} km`;
+  const summary = `Value ${formatValue(want)} · ${want.distanceKm}\u00a0km`;
 
   return (
     <Card className="mx-gutter mb-2.5 flex-row items-center pr-1">
