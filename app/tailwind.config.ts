@@ -40,6 +40,8 @@ export default {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's browser reset colors placeholders with gray.400.
+      gray: { 400: 'rgb(var(--color-inactive))' },
       ...mapTokens(COLORS.light, (_, name) => `rgb(var(--color-${name}) / <alpha-value>)`),
     },
     fontSize: mapTokens(FONT_SIZES, ({ fontSize, lineHeight }): [string, string] => [

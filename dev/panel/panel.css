@@ -30,7 +30,11 @@ body {
   background: var(--background);
   color: var(--primary);
   font:
-    14px/20px system-ui,
+    14px/20px -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Roboto,
+    Arial,
     sans-serif;
 }
 p,
@@ -52,7 +56,11 @@ h2 {
   font-size: 14px;
 }
 aside {
+  position: sticky;
+  top: 0;
   flex: none;
+  height: 100vh;
+  overflow-y: auto;
   width: 340px;
   border-right: 1px solid var(--border);
   background: var(--surface);
@@ -75,9 +83,9 @@ button {
   border-radius: 8px;
   background: var(--surface);
   color: inherit;
-  font:
-    600 13px/20px system-ui,
-    sans-serif;
+  font: inherit;
+  font-size: 13px;
+  font-weight: 600;
   cursor: pointer;
   &:hover {
     border-color: var(--primary);
@@ -224,7 +232,9 @@ iframe {
     flex-direction: column;
   }
   aside {
+    position: static;
     width: auto;
+    height: auto;
     border-right: 0;
   }
   main {

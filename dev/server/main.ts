@@ -4,11 +4,12 @@ import { importCities } from '@fairsies/server/modules/cities/cityService';
 import { createModelSuggester } from '@fairsies/server/modules/suggestions/modelSuggester';
 import { createServer } from '@fairsies/server/server';
 
-import { UNLIMITED_RATE_LIMITS } from '../testing/testServer';
+import { UNLIMITED_RATE_LIMITS } from '../testing/unlimitedRateLimits';
 import { parseCommandOptions } from './commandOptions';
 import { ensureDatabase, getDevelopmentDatabaseUrl } from './databaseUrl';
 import { loadCatalog } from './demo/catalog';
 import { startDemoCommunity } from './demo/demoCommunity';
+import { seedTestLogins } from './demo/testLogins';
 import { DEFAULT_MEDIA_DIRECTORY } from './directories';
 import { spawnExpo } from './expoProcess';
 import { createGateway } from './gateway';
@@ -84,11 +85,11 @@ async function startServices(): Promise<void> {
       adapters: { itemSuggester: suggester, pushGateway: createLoggingPushGateway() },
     }),
   );
-  importCities(apiServer.context).catch(
-    (error: Error) => signal.aborted || console.warn(`City import failed: ${error.message}`),
+  const server = { ...apiServer, inbox };
+  Promise.all([importCities(server.context), seedTestLogins(server)]).catch(
+    (error: Error) => signal.aborted || console.warn(`Seeding failed: ${error.message}`),
   );
 
-  const server = { ...apiServer, inbox };
   const community = addService(startDemoCommunity(server, catalog));
   const gateway = await createGateway({ server, build, modelSuggester, suggester, community });
   addService(gateway);
@@ -100,7 +101,6 @@ async function startServices(): Promise<void> {
       `  On a phone, open ${config.publicUrl} in a browser, or ${await startMetro(hostName, config.publicUrl)} in Expo Go`,
     );
   console.log('  Press Ctrl-C to stop.\n');
-  if (build.isRunning) console.log('Building the app. The first build takes a minute or two.');
 }
 
 // npm and tsx both forward a signal, so it can arrive more than once.

@@ -16,7 +16,6 @@ import type { DemoServer } from './demo/demoCommunity';
 import { signInTestLogin } from './demo/testLogins';
 import { DEV_DIRECTORY, REPOSITORY_DIRECTORY } from './directories';
 import { failingSuggester, fixedSuggester } from './fixedSuggester';
-import type { InboxMessage } from './mailInbox';
 import { describeModelStatus } from './modelStatus';
 import type { SwitchableSuggester } from './switchableSuggester';
 import { WEB_APP_PATH } from './webAppRoutes';
@@ -45,7 +44,6 @@ export async function registerPanelRoutes(
   { server, build, modelSuggester, suggester }: PanelOptions,
 ): Promise<void> {
   const suggesters = { model: modelSuggester, fixed: fixedSuggester, error: failingSuggester };
-  const usedMessages = new Set<InboxMessage | undefined>();
   let suggesterName: SuggesterName = 'model';
 
   app.addHook('onRequest', async (request, reply) => {
@@ -77,10 +75,7 @@ export async function registerPanelRoutes(
       suggester: suggesterName,
       model: { ...modelStatus, description: describeModelStatus(modelStatus) },
       codes: server.inbox.messages
-        .filter(
-          (message) =>
-            message.code && !message.to.endsWith(DEMO_EMAIL_SUFFIX) && !usedMessages.has(message),
-        )
+        .filter((message) => message.code && !message.to.endsWith(DEMO_EMAIL_SUFFIX))
         .slice(-VISIBLE_CODE_COUNT)
         .map(({ to, code }) => ({ to, code }))
         .reverse(),
@@ -95,8 +90,7 @@ export async function registerPanelRoutes(
 
   app.post('/panel/sessions', async (request) => {
     const { name } = z.object({ name: z.enum(TEST_LOGIN_NAMES) }).parse(request.body);
-    const { id, token, email } = await signInTestLogin(server, name);
-    usedMessages.add(server.inbox.messages.findLast(({ to }) => to === email));
+    const { id, token } = await signInTestLogin(server, name);
     return { id, token };
   });
 }

@@ -19,7 +19,7 @@ export function watchWebBuild(signal: AbortSignal): Readonly<WebBuild> {
     Object.assign(build, { isRunning: true, error: undefined });
     try {
       build.directory = await exportWebApp(signal);
-      console.log('The app is built.');
+      console.log('The app is ready.');
     } catch (error) {
       build.error = (error as Error).message;
       if (!signal.aborted) console.error(build.error);

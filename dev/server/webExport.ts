@@ -50,6 +50,7 @@ async function deleteOldExports(): Promise<void> {
 }
 
 async function runExport(outputDirectory: string, signal?: AbortSignal): Promise<void> {
+  console.warn('Building the app. The first build takes a minute or two.');
   const child = spawnExpo(['export', '--platform', 'web', '--output-dir', outputDirectory], {
     signal,
   });

@@ -13,6 +13,9 @@ import type { CatalogEntry } from './catalog';
 /** Members with an address in this domain are scripted. */
 export const DEMO_EMAIL_SUFFIX = '@demo.fairsies.test';
 
+/** Marks the first items of Ana and Ben. Demo members ignore them, so that the two match each other. */
+export const TEST_LOGIN_CLIENT_ID = '00000000-0000-4000-8000-000000000001';
+
 export type GetSession = (email: string) => Promise<TestMember>;
 
 /** Returns a function that signs each address in once, by an e-mailed code. */
@@ -27,7 +30,7 @@ export function createSessionCache(server: ServerAddress): GetSession {
 
 export async function postEntry(
   member: TestMember,
-  { photoPath, valueUsd, ...fields }: CatalogEntry,
+  { photoPath, valueUsd, ...fields }: CatalogEntry & { clientId?: string },
   value: number,
 ): Promise<Item> {
   return createTestItem(member, { ...fields, value, photo: await readFile(photoPath) });

@@ -1,7 +1,7 @@
 import type { PooledDatabase } from '@fairsies/server/infrastructure/database/database';
 import type { Position } from '@fairsies/server/modules/deck/grid';
 
-import { DEMO_EMAIL_SUFFIX } from './demoAccounts';
+import { DEMO_EMAIL_SUFFIX, TEST_LOGIN_CLIENT_ID } from './demoAccounts';
 
 export interface Home extends Position {
   country: string;
@@ -50,7 +50,8 @@ export async function listActiveItems(database: PooledDatabase): Promise<ItemSta
     `select id, owner_id as "ownerId", value, currency,
        array(select swiper_id from swipes where item_id = items.id and direction = 'want') as "wantedByIds",
        array(select swiper_id from swipes where item_id = items.id and direction = 'pass') as "passedByIds"
-     from items where status = 'active' order by created_at`,
+     from items where status = 'active' and client_id <> $1 order by created_at`,
+    [TEST_LOGIN_CLIENT_ID],
   );
   return rows;
 }

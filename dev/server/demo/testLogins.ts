@@ -4,10 +4,10 @@ import { ApiError, getCountryCurrency } from '@fairsies/contract';
 import { grantModerator } from '@fairsies/server/modules/moderation/moderationRepository';
 import { estimateValue } from '@fairsies/server/modules/suggestions/valueEstimate';
 
-import type { TestLoginName } from '../../panel/protocol';
+import { TEST_LOGIN_NAMES, type TestLoginName } from '../../panel/protocol';
 import { signInTestMember, type TestMember } from '../../testing/testMember';
 import type { CatalogEntry } from './catalog';
-import { postEntry } from './demoAccounts';
+import { postEntry, TEST_LOGIN_CLIENT_ID } from './demoAccounts';
 import type { DemoServer } from './demoCommunity';
 import { ensureIllustrations, ILLUSTRATION_DIRECTORY } from './illustrations';
 
@@ -38,7 +38,17 @@ async function signInAvailableAddress(
   index = 0,
 ): Promise<TestMember> {
   try {
-    return await signInTestMember(server, `${name.toLowerCase()}${index || ''}@fairsies.test`);
+    const member = await signInTestMember(
+      server,
+      `${name.toLowerCase()}${index || ''}@fairsies.test`,
+    );
+    // The code is used up, so the panel need not list it.
+    const { messages } = server.inbox;
+    messages.splice(
+      messages.findLastIndex(({ to }) => to === member.email),
+      1,
+    );
+    return member;
   } catch (error) {
     if (!(error instanceof ApiError && error.code === 'ACCOUNT_DELETED')) throw error;
     return signInAvailableAddress(server, name, index + 1);
@@ -58,7 +68,15 @@ export async function signInTestLogin(
   const entry = FIRST_ITEMS[name];
   if (entry) {
     await ensureIllustrations([entry.photoPath]);
-    await postEntry(member, entry, estimateValue(entry, getCountryCurrency(HOME.country)));
+    await postEntry(
+      member,
+      { ...entry, clientId: TEST_LOGIN_CLIENT_ID },
+      estimateValue(entry, getCountryCurrency(HOME.country)),
+    );
   }
   return member;
+}
+
+export async function seedTestLogins(server: DemoServer): Promise<void> {
+  for (const name of TEST_LOGIN_NAMES) await signInTestLogin(server, name);
 }

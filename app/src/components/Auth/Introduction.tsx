@@ -13,7 +13,7 @@ export default function Introduction({ title, message }: IntroductionProps) {
       <Text variant="title" role="heading" className="text-center">
         {title}
       </Text>
-      <Text color="secondary" className="max-w-[272px] self-center text-center">
+      <Text color="secondary" className="px-2 text-center web:text-balance">
         {message}
       </Text>
     </View>

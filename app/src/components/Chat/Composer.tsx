@@ -47,7 +47,7 @@ export default function Composer({ onSend }: { onSend: (body: string) => void })
           onChangeText={setText}
           onKeyPress={handleKeyPress}
           style={{ fontSize: FONT_SIZES.body.fontSize }}
-          className="max-h-32 min-h-touch flex-1 rounded-[22px] border border-border bg-background px-4 py-[11px] text-primary focus:border-inactive web:outline-none web:placeholder:text-inactive web:[field-sizing:content]"
+          className="max-h-32 min-h-touch flex-1 rounded-[22px] border border-border bg-background px-4 py-[11px] text-primary focus:border-inactive web:outline-none web:[field-sizing:content]"
         />
         <IconButton
           icon="arrow-up"

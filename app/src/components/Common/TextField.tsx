@@ -53,7 +53,7 @@ export default function TextField({
           }}
           // The text-body class also sets a line height, which misaligns a single-line input on iOS.
           style={[{ fontSize: FONT_SIZES.body.fontSize }, style]}
-          className={`min-w-0 flex-1 self-stretch px-0 py-3 text-primary web:outline-none web:placeholder:text-inactive ${inputProps.multiline ? 'min-h-24' : ''}`}
+          className={`min-w-0 flex-1 self-stretch px-0 py-3 text-primary web:outline-none ${inputProps.multiline ? 'min-h-24' : ''}`}
           {...inputProps}
         />
         {!!suffix && <Text color="secondary">{suffix}</Text>}

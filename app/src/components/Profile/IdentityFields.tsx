@@ -5,11 +5,15 @@ import { COLORS } from '../../config/theme';
 import type { ProfileForm } from '../../hooks/useProfileForm';
 import { Avatar, Button, ErrorBanner, Icon, TextField } from '../Common';
 
+interface IdentityFieldsProps {
+  profile: ProfileForm;
+  onSubmit?: () => void;
+}
+
 export default function IdentityFields({
   profile: { form, avatarUpload },
-}: {
-  profile: ProfileForm;
-}) {
+  onSubmit,
+}: IdentityFieldsProps) {
   const { field: avatar } = useController({ control: form.control, name: 'avatar' });
   const { field: name, fieldState } = useController({ control: form.control, name: 'displayName' });
   const { url } = avatar.value;
@@ -58,6 +62,7 @@ export default function IdentityFields({
         autoCapitalize="words"
         enterKeyHint="done"
         onChangeText={handleNameChange}
+        onSubmitEditing={onSubmit}
       />
     </>
   );

@@ -23,7 +23,10 @@ export default function ProfileSetupScreen() {
     isPasskeySupported ? setSavedMember(member) : setMember(member),
   );
 
-  const handleContinue = async () => setIsNameConfirmed(await profile.form.trigger('displayName'));
+  const handleContinue = async () =>
+    setIsNameConfirmed(
+      (await profile.form.trigger('displayName')) && !profile.avatarUpload.isPending,
+    );
   const handleStepBack = () => setIsNameConfirmed(false);
   useHardwareBack(isNameConfirmed && !savedMember ? handleStepBack : undefined);
 
@@ -58,7 +61,7 @@ export default function ProfileSetupScreen() {
         />
       }
     >
-      <IdentityFields profile={profile} />
+      <IdentityFields profile={profile} onSubmit={handleContinue} />
     </SetupStep>
   );
 }
