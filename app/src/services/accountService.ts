@@ -7,7 +7,7 @@ import { loadDeck, type Deck } from '../stores/deckStore';
 import { loadListing, type Listing } from '../stores/listingStore';
 import { createMatchAnnouncer, type MatchAnnouncer } from '../stores/matchAnnouncer';
 import { loadOfflineQueue, type OfflineQueue } from '../stores/offlineQueue';
-import { createAccountStorage } from './accountStorage';
+import { createAccountStorage, type EraseScope } from './accountStorage';
 import { synchronizeAccount } from './accountSync';
 import { hasErrorCode, isSessionEnded } from './apiErrors';
 import { createConnectionManager, type ConnectionManager } from './connectionManager';
@@ -38,7 +38,7 @@ export interface Account {
   start(): void;
   stop(): void;
   /** Deletes this member's data from the device. */
-  erase(): Promise<void>;
+  erase(scope: EraseScope): Promise<void>;
 }
 
 interface AccountOptions extends Credentials {
@@ -136,10 +136,10 @@ export async function loadAccount(options: AccountOptions): Promise<Account> {
       isStarted = false;
       applyMemberAccess();
     },
-    async erase() {
+    async erase(scope) {
       queryClient.clear();
-      listing.discardDraft();
-      await Promise.all([storage.erase(), Image.clearDiskCache()]).catch(reportError);
+      if (scope === 'all') listing.discardDraft();
+      await Promise.all([storage.erase(scope), Image.clearDiskCache()]).catch(reportError);
     },
   };
   synchronizeAccount(account);

@@ -1,14 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-const RECORD_NAMES = ['member', 'queue', 'deck', 'draft'] as const;
-type RecordName = (typeof RECORD_NAMES)[number];
+/** `cache` holds copies of server data. The other records exist only on this device. */
+const RECORD_NAMES = {
+  cache: ['member', 'deck'],
+  all: ['member', 'deck', 'queue', 'draft'],
+} as const;
+type RecordName = (typeof RECORD_NAMES.all)[number];
+export type EraseScope = keyof typeof RECORD_NAMES;
 
 /** The JSON records that one account keeps on this device. No method rejects. */
 export interface AccountStorage {
   read<Value>(name: RecordName): Promise<Value | null>;
   write(name: RecordName, value: unknown): Promise<void>;
-  /** Deletes every record and ignores later writes. */
-  erase(): Promise<void>;
+  /** Deletes the records in `scope` and ignores later writes. */
+  erase(scope: EraseScope): Promise<void>;
 }
 
 export function createAccountStorage(
@@ -31,9 +36,9 @@ export function createAccountStorage(
       if (isErased) return;
       await AsyncStorage.setItem(getKey(name), JSON.stringify(value)).catch(reportError);
     },
-    async erase() {
+    async erase(scope) {
       isErased = true;
-      await AsyncStorage.multiRemove(RECORD_NAMES.map(getKey)).catch(reportError);
+      await AsyncStorage.multiRemove(RECORD_NAMES[scope].map(getKey)).catch(reportError);
     },
   };
 }

@@ -21,7 +21,7 @@ export function updateCachedItems(account: Account, updateItems: (items: Item[])
 
 /** Keeps the deck, items and wants of `account` current. The subscriptions end with it. */
 export function synchronizeAccount(account: Account): void {
-  const { connection, queue, deck, matchAnnouncer, memberStore, queryClient } = account;
+  const { connection, queue, deck, listing, matchAnnouncer, memberStore, queryClient } = account;
 
   function handleNewMatch(match: Match): void {
     if (match.status !== 'open') return;
@@ -35,6 +35,7 @@ export function synchronizeAccount(account: Account): void {
     void queryClient.invalidateQueries({ predicate: (query) => query.state.status === 'error' });
     void queryClient.invalidateQueries({ queryKey: queryKeys.items });
     deck.revalidate();
+    listing.retryUpload();
   });
   connection.on('match:new', handleNewMatch);
   connection.on('match:closed', (match) => {
@@ -67,6 +68,7 @@ export function synchronizeAccount(account: Account): void {
 
   memberStore.subscribe((member, previous) => {
     if (member.radiusKm !== previous.radiusKm) deck.setFilter({ radius: undefined });
+    if (member.currency !== previous.currency) listing.refreshSuggestion();
     const fields = ['lat', 'lng', 'currency'] as const;
     if (fields.some((field) => member[field] !== previous[field])) refreshItemData(account);
   });

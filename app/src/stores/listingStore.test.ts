@@ -1,4 +1,4 @@
-import { ApiError } from '@fairsies/contract';
+import { ApiError, ConnectionError } from '@fairsies/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -148,6 +148,43 @@ describe('reading', () => {
       value: '12',
       category: 'clothes',
     });
+  });
+
+  it('suggests the untouched fields of an offline draft once its upload succeeds', async () => {
+    const { uploadPhoto, listing, getDraft } = await createListing();
+    uploadPhoto.mockRejectedValueOnce(new ConnectionError('offline'));
+    await listing.addPhoto('camera');
+    listing.editFields({ title: 'My old jacket' });
+
+    listing.retryUpload();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getDraftFields(getDraft())).toMatchObject({ title: 'My old jacket', value: '40' });
+  });
+
+  it('keeps typed text when the photo is refused after the form has opened', async () => {
+    const { uploadPhoto, listing, getDraft } = await createListing();
+    uploadPhoto.mockImplementation(async () => {
+      listing.skipReading();
+      listing.editFields({ title: 'My old jacket' });
+      throw new ApiError('PHOTO_INVALID', 'This photo is damaged');
+    });
+
+    await listing.addPhoto('library');
+
+    expect(listing.store.getState().photoProblem).toEqual({ message: 'This photo is damaged' });
+    expect(getDraftFields(getDraft()).title).toBe('My old jacket');
+  });
+
+  it('replaces the suggested value after a change of currency', async () => {
+    const { api, listing, getDraft } = await createListing();
+    await listing.addPhoto('camera');
+    api.suggestItem.mockResolvedValue({ ...SUGGESTION, value: 6000 });
+
+    listing.refreshSuggestion();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getDraftFields(getDraft()).value).toBe('6000');
   });
 
   it('continues after a restart', async () => {

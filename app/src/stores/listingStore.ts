@@ -39,6 +39,8 @@ export interface Listing {
   /** Continues after a restart. Resolves to true if it recovered a photo from the camera. */
   resumeDraft(): Promise<boolean>;
   skipReading(): void;
+  /** Reads a photo whose upload failed, while the form stays open. */
+  retryUpload(): void;
   /** Reads the photo again, because suggested values are in the member's currency. */
   refreshSuggestion(): void;
   editFields(edits: Partial<ItemFormFields>): void;
@@ -137,8 +139,10 @@ export async function loadListing(options: ListingOptions): Promise<Listing> {
       updateDraft({ stage: 'review', options: listSuggestionOptions(suggestion) }, signal);
     } catch (error) {
       if (signal.aborted) return;
-      if (isPhotoRefusal(error)) replaceDraft(previousDraft, { message: getErrorMessage(error) });
-      else showEmptyForm();
+      if (!isPhotoRefusal(error)) return showEmptyForm();
+      // Once the form is open it can hold typed text, so it stays and asks for another photo.
+      const draft = getDraft().stage === 'reading' ? previousDraft : getDraft();
+      replaceDraft(draft, { message: getErrorMessage(error) });
     } finally {
       clearTimeout(timer);
     }
@@ -201,6 +205,10 @@ export async function loadListing(options: ListingOptions): Promise<Listing> {
       return asset !== undefined;
     },
     skipReading: () => updateDraft({ stage: 'review' }),
+    retryUpload() {
+      const { draft } = store.getState();
+      if (draft?.stage === 'unreadable' && !draft.upload && !activeUpload) void readPhoto(null);
+    },
     refreshSuggestion() {
       const { draft } = store.getState();
       if (!draft?.options.length) return;

@@ -83,6 +83,7 @@ it('keeps the queue of an expired session for the next sign-in', async () => {
     account: null,
     notice: 'You were signed out. Sign in again to continue.',
   });
+  expect(await AsyncStorage.getAllKeys()).toEqual(['fairsies:v1:ana:queue']);
 
   mockResponses(503, { code: 'SERVICE_UNAVAILABLE', message: 'Busy' });
   await getState().signIn({ ...SESSION, token: 'second-token' });

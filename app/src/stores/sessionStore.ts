@@ -2,6 +2,7 @@ import { ApiError, ConnectionError, type Member, type Session } from '@fairsies/
 import { createStore, type StoreApi } from 'zustand';
 
 import { loadAccount, type Account, type Credentials } from '../services/accountService';
+import type { EraseScope } from '../services/accountStorage';
 import { isSessionEnded } from '../services/apiErrors';
 import type { DeviceStore } from '../services/deviceMonitor';
 import { createTokenRevoker } from '../services/tokenRevoker';
@@ -64,7 +65,7 @@ export function createSessionStore(options: SessionOptions): SessionStore {
       set({ account, notice: null });
     }
 
-    async function closeAccount(notice: string | null, shouldErase: boolean): Promise<void> {
+    async function closeAccount(notice: string | null, eraseScope: EraseScope): Promise<void> {
       const { account } = get();
       if (!account) return;
       account.stop();
@@ -73,15 +74,15 @@ export function createSessionStore(options: SessionOptions): SessionStore {
         await tokenStorage.removeItem(CREDENTIALS_KEY);
       } finally {
         set({ account: null, notice });
-        if (shouldErase) await account.erase();
+        await account.erase(eraseScope);
       }
     }
 
     function handleSessionEnd(error: ApiError): Promise<void> {
       // An expired session keeps its queue and draft for the member's next sign-in.
       return error.code === 'ACCOUNT_DELETED'
-        ? closeAccount(error.message, true)
-        : closeAccount('You were signed out. Sign in again to continue.', false);
+        ? closeAccount(error.message, 'all')
+        : closeAccount('You were signed out. Sign in again to continue.', 'cache');
     }
 
     return {
@@ -119,12 +120,12 @@ export function createSessionStore(options: SessionOptions): SessionStore {
       },
       async signOut() {
         if (currentToken) await revoker.addToken(currentToken);
-        await closeAccount(null, true);
+        await closeAccount(null, 'all');
         revokeTokens();
       },
       async deleteAccount() {
         await get().account?.api.deleteMe();
-        await closeAccount('Your account has been deleted.', true);
+        await closeAccount('Your account has been deleted.', 'all');
       },
     };
   });
