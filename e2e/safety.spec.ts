@@ -91,6 +91,11 @@ test('sends a report from a chat to the queue, where a moderator hides and resto
   await anaPage.getByRole('radio', { name: 'Asking for money' }).click();
   await anaPage.getByLabel('Note (optional)').fill('Asked for <b>€20</b>');
   await expectNoSeriousViolations(anaPage);
+  // A keyboard shrinks the sheet's container as this resize does.
+  await anaPage.setViewportSize({ width: 402, height: 500 });
+  await expect
+    .poll(async () => (await getButton(anaPage, 'Close').boundingBox())?.y)
+    .toBeLessThan(60);
   await getButton(anaPage, 'Send report').click();
   await expect(anaPage.getByText('Report sent')).toBeVisible();
 

@@ -13,7 +13,7 @@ export default function OfflineNotice({ message }: { message: string }) {
     <View
       role="status"
       aria-live="polite"
-      className="flex-row items-center justify-center gap-2 bg-primary px-gutter py-1.5"
+      className="mb-2 flex-row items-center justify-center gap-2 bg-primary px-gutter py-1.5"
     >
       <Icon name="cloud-offline-outline" size={15} color="surface" />
       <Text variant="badge" color="surface" className="shrink">

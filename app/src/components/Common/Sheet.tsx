@@ -5,7 +5,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { Dimensions, KeyboardAvoidingView, Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -55,6 +55,9 @@ export default function Sheet(props: SheetProps) {
   const { isVisible, onClose, isFullHeight = false } = props;
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
+  // The library fails to move a sheet to the very top when the keyboard shrinks its container.
+  const [containerHeight, setContainerHeight] = useState(() => Dimensions.get('window').height);
+  const maxHeight = containerHeight - insets.top - GUTTER;
   // The last visible content stays mounted during the closing animation.
   const [content, setContent] = useState<SheetProps | null>(null);
   if (isVisible && content !== props) setContent(props);
@@ -79,16 +82,21 @@ export default function Sheet(props: SheetProps) {
     >
       {/* Without tabIndex, a browser focuses a control that is still off screen and scrolls to it. */}
       <KeyboardAvoidingView behavior="padding" tabIndex={-1} className="flex-1 web:outline-none">
-        <GestureHandlerRootView style={{ flex: 1, pointerEvents: isVisible ? 'auto' : 'none' }}>
+        <GestureHandlerRootView
+          onLayout={({ nativeEvent: { layout } }) =>
+            layout.height > 0 && setContainerHeight(layout.height)
+          }
+          style={{ flex: 1, pointerEvents: isVisible ? 'auto' : 'none' }}
+        >
           <BottomSheet
             ref={sheetRef}
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
             animationConfigs={ANIMATION}
-            topInset={insets.top + GUTTER}
+            maxDynamicContentSize={maxHeight}
             enableDynamicSizing={!isFullHeight}
-            snapPoints={isFullHeight ? ['100%'] : undefined}
+            snapPoints={isFullHeight ? [maxHeight] : undefined}
             enablePanDownToClose
             overDragResistanceFactor={0}
             enableContentPanningGesture={false}
