@@ -6,6 +6,9 @@ import { Tinypool } from 'tinypool';
 
 type WorkerModule = Record<string, (input: never) => Promise<unknown>>;
 
+/** The call failed because of the process, and not in the worker's function. */
+export class WorkerStoppedError extends Error {}
+
 /** One child process that runs the functions that a `*Worker.ts` module exports. */
 export interface WorkerProcess<Module extends WorkerModule> {
   readonly processId: number | undefined;
@@ -48,7 +51,7 @@ function startWorkerProcess<Module extends WorkerModule>({
   const stopped = new Promise<Error>((resolve) => {
     stopProcess = (cause) => {
       if (stopCause) return;
-      stopCause = cause;
+      stopCause = new WorkerStoppedError(cause.message);
       const resolveWithCause = (): void => resolve(cause);
       pool.destroy().then(resolveWithCause, resolveWithCause);
     };

@@ -4,7 +4,11 @@ import { ApiError, MAX_PHOTO_BYTES } from '@fairsies/contract';
 import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';
 
-import { withWorkerProcess, type WorkerProcess } from '../../infrastructure/workerProcess';
+import {
+  withWorkerProcess,
+  WorkerStoppedError,
+  type WorkerProcess,
+} from '../../infrastructure/workerProcess';
 import { encodePhoto, type ProcessedPhoto } from './photoEncoding';
 import { createDamagedPhotoError, readPhotoHeader } from './photoHeader';
 import type * as photoWorker from './photoWorker';
@@ -41,8 +45,10 @@ async function encodeInWorker(bytes: Buffer, signal: AbortSignal): Promise<Proce
   return { ...result, photo: Buffer.from(result.photo), thumbnail: Buffer.from(result.thumbnail) };
 }
 
-function createBusyError(): ApiError {
-  return new ApiError('SERVICE_UNAVAILABLE', "We're busy with photos. Try again in a moment.");
+function createBusyError(cause?: unknown): ApiError {
+  return new ApiError('SERVICE_UNAVAILABLE', "We're busy with photos. Try again in a moment.", {
+    cause,
+  });
 }
 
 function createBoundedQueue(
@@ -88,7 +94,8 @@ export function createPhotoProcessor(): PhotoProcessor {
         return await (isCheapToDecode(header) ? enqueueInProcess : enqueueInWorker)(bytes);
       } catch (error) {
         if (error instanceof ApiError) throw error;
-        throw shutdown.signal.aborted ? createBusyError() : createDamagedPhotoError(error);
+        const isServerFault = shutdown.signal.aborted || error instanceof WorkerStoppedError;
+        throw isServerFault ? createBusyError(error) : createDamagedPhotoError(error);
       }
     },
     async close() {

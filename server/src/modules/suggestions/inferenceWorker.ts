@@ -11,10 +11,10 @@ let recognizePhoto: ((photo: Uint8Array) => Promise<Recognition | null>) | undef
 
 export async function loadModel(modelPath: string): Promise<void> {
   sharp.cache(false);
-  const recognizeEmbedding = loadRecognizer();
   // Inference yields the CPU to the API and the database. Its threads inherit this priority.
   setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
   const encoder = await loadEncoder(modelPath);
+  const recognizeEmbedding = loadRecognizer();
   recognizePhoto = async (photo) => recognizeEmbedding(await embedPhoto(encoder, photo));
 }
 

@@ -1,7 +1,7 @@
 import { DataType, GraphBuilder, type WeightIndex } from './graphBuilder';
 
 /** Part of the converted file's name. Increment it whenever the image graph changes. */
-export const IMAGE_GRAPH_VERSION = 1;
+export const IMAGE_GRAPH_VERSION = 2;
 export const GRAPH_INPUT_NAME = 'input';
 export const EMBEDDING_LENGTH = 768;
 export const IMAGE_EDGE_PIXELS = 224;
@@ -111,7 +111,12 @@ function addEncoder(
   return state;
 }
 
-function addAttentionPooling(graph: GraphBuilder, tokens: string, prefix: string): string {
+function addAttentionPooling(
+  graph: GraphBuilder,
+  tokens: string,
+  prefix: string,
+  precision: Precision,
+): string {
   // in_proj stacks the query, key and value projections.
   const projections = [graph.addWeight(`${prefix}.probe`), tokens, tokens].map((input, index) => {
     const addSlice = (name: string): string =>
@@ -125,7 +130,7 @@ function addAttentionPooling(graph: GraphBuilder, tokens: string, prefix: string
   const attention = addAttention(graph, projections);
   const pooled = addLinear(graph, attention, `${prefix}.attention.out_proj`, 'float');
   const mlpInput = addLayerNorm(graph, pooled, `${prefix}.layernorm`);
-  return graph.addNode('Add', [pooled, addMlp(graph, mlpInput, `${prefix}.mlp`, 'float')]);
+  return graph.addNode('Add', [pooled, addMlp(graph, mlpInput, `${prefix}.mlp`, precision)]);
 }
 
 /** Returns an ONNX model from one image tensor to its unit-length embedding. */
@@ -150,7 +155,9 @@ export function buildImageGraph(weightIndex: WeightIndex, precision: Precision):
   const tokens = addLayerNorm(graph, encoded, 'vision_model.post_layernorm');
   return graph.encodeModel(
     { name: GRAPH_INPUT_NAME, dataType: DataType.FLOAT, shape: IMAGE_SHAPE },
-    graph.addNode('LpNormalization', [addAttentionPooling(graph, tokens, 'vision_model.head')]),
+    graph.addNode('LpNormalization', [
+      addAttentionPooling(graph, tokens, 'vision_model.head', precision),
+    ]),
   );
 }
 
