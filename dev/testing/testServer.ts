@@ -64,4 +64,3 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     },
   };
 }
-export { UNLIMITED_RATE_LIMITS };

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { connect } from 'node:net';
 
 import { createApiClient } from '@fairsies/contract';
 import { fixedSuggester } from '@fairsies/dev/server/fixedSuggester';
@@ -67,12 +69,13 @@ describe('two servers that migrate one database together', async () => {
   });
 });
 
-it('finishes a request in progress during shutdown', async () => {
+it('finishes a request in progress during shutdown, and does not wait for an unused connection', async () => {
   let finishRecognition;
   const itemSuggester = {
     recognizeItem: () => new Promise((resolve) => (finishRecognition = resolve)),
   };
   const server = await startTestServer({ itemSuggester });
+  await once(connect(new URL(server.url).port, '127.0.0.1'), 'connect');
   const member = await createTestMember(server);
   const suggestion = member.api.suggestItem({ body: await uploadTestPhoto(member) });
   await expect.poll(() => finishRecognition).toBeDefined();

@@ -17,6 +17,7 @@ import type { z } from 'zod';
 import type { ServerConfig } from '../../config';
 import { MAX_JSON_BYTES, reportError } from '../errorResponse';
 import { parseInput } from '../parseInput';
+import { registerConnectionDrain } from './connectionDrain';
 
 function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const { statusCode, code, message } = reportError(error, request.log);
@@ -64,10 +65,7 @@ export async function createHttpServer(
     void reply.headers({ 'x-request-id': request.id, 'cache-control': 'no-store' });
   });
 
-  // Node closes only the connections that are idle when shutdown starts, and waits for the others.
-  server.addHook('onResponse', async () => {
-    if (!server.server.listening) server.server.closeIdleConnections();
-  });
+  registerConnectionDrain(server);
 
   await server.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   await server.register(cors, {
