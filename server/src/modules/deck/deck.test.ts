@@ -122,6 +122,21 @@ it('orders would-match cards, then recent owners, then idle owners, without mark
   expect(await listTitles(viewer)).toEqual(['Would match', 'Idle', 'Recent near', 'Recent far']);
 });
 
+it("moves an item behind the other recent ones while its owner has passed on all the viewer's fair items", async () => {
+  const viewer = await createMemberAt(0);
+  const fairItems = [await createTestItem(viewer), await createTestItem(viewer)];
+  await createTestItem(viewer, { value: 5000 });
+  const { owner } = await createItemAt(1, 'Near');
+  await createItemAt(9, 'Far');
+
+  await swipeItem(owner, fairItems[0], 'pass');
+  expect(await listTitles(viewer)).toEqual(['Near', 'Far']);
+  await swipeItem(owner, fairItems[1], 'pass');
+  expect(await listTitles(viewer)).toEqual(['Far', 'Near']);
+  await createTestItem(viewer);
+  expect(await listTitles(viewer)).toEqual(['Near', 'Far']);
+});
+
 it('gives equal whole distances, from three positions, for two homes in one cell', async () => {
   const viewer = await createMemberAt(0);
   await createItemAt(0, 'First home', {}, { lat: 0.0501, lng: lng + 0.0001 });

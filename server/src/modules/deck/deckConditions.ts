@@ -65,17 +65,3 @@ export function buildOfferRelation(offeredItems: readonly OfferedItem[]): SQL {
     ${sql.param(ranges.map(({ max }) => max))}::int[]
   ) offer (item_id, currency, min_value, max_value)`;
 }
-
-/** Returns the condition that `item`'s owner wants one of `offeredItems` that is fair for `item`. */
-export function buildWouldMatchCondition(
-  viewerId: string,
-  offeredItems: readonly OfferedItem[],
-): SQL {
-  // OFFSET 0 keeps this a filter that runs last, on the rows that pass the cheaper conditions.
-  return sql`exists (
-    select from swipes want
-    join ${buildOfferRelation(offeredItems)} using (item_id)
-    where want.owner_id = ${viewerId} and want.swiper_id = item.owner_id and want.direction = 'want'
-      and offer.currency = item.currency and item.value between offer.min_value and offer.max_value
-    offset 0)`;
-}

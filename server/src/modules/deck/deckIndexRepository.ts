@@ -12,8 +12,8 @@ import { isProfiled } from '../members/memberGuards';
 import { getCategoryMask, getValueMask } from './cellMasks';
 import { getCellId, getUnitVector, type Position } from './grid';
 
-/** The deck's first sort key. `wouldMatch` depends on the viewer and is never stored. */
-export const DECK_TIERS = { wouldMatch: 0, recentOwner: 1, idleOwner: 2, excluded: 3 } as const;
+/** The values of `items.deck_tier`. A suspended owner's items are `excluded`. */
+export const DECK_TIERS = { recentOwner: 1, idleOwner: 2, excluded: 3 } as const;
 
 type IndexedItem = Pick<ItemRow, 'category' | 'value'>;
 type Owner = Position & Pick<MemberRow, 'status' | 'isIdle'>;

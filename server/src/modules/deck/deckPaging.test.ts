@@ -37,7 +37,7 @@ function computeHaversineKm(first, second) {
 async function computeExpectedDeck({ radius, category, viewerValue }, location) {
   const rows = await server.queryRows(
     `select items.*, members.is_idle,
-       exists (select from swipes where swiper_id = members.id and item_id = $1) as wants_viewer_item
+       (select direction from swipes where swiper_id = members.id and item_id = $1)
      from items join members on members.id = items.owner_id`,
     [viewerItem.id],
   );
@@ -53,7 +53,12 @@ async function computeExpectedDeck({ radius, category, viewerValue }, location) 
     eligibleRows.map((row) => [
       row.id,
       {
-        tier: row.wants_viewer_item ? 0 : 1 + Number(row.is_idle),
+        tier: [
+          row.direction === 'want',
+          !row.is_idle && !row.direction,
+          !row.is_idle,
+          true,
+        ].indexOf(true),
         distanceKm: computeHaversineKm(location, row),
       },
     ]),
@@ -81,7 +86,7 @@ const scenario = fc.record({
       latOffset: offset,
       lngOffset: offset,
       isIdle: fc.boolean(),
-      wantsViewerItem: fc.boolean(),
+      direction: fc.constantFrom(undefined, 'want', 'pass'),
     }),
     { minLength: OWNER_COUNT, maxLength: OWNER_COUNT },
   ),
@@ -107,24 +112,22 @@ it.each([
           body: { value: parameters.viewerValue },
         });
         await Promise.all(
-          parameters.ownerStates.map(
-            async ({ latOffset, lngOffset, isIdle, wantsViewerItem }, index) => {
-              const owner = owners[index];
-              await owner.api.updateMe({
-                body: {
-                  lat: Math.max(-90, Math.min(90, lat + latOffset)),
-                  lng: ((lng + lngOffset * lngScale + 540) % 360) - 180,
-                },
-              });
-              if (wantsViewerItem) await swipeItem(owner, viewerItem);
-              // The first two owners post between pages, which would raise an idle owner's tier.
-              if (isIdle && index > 1)
-                await server.queryRows(
-                  "update members set last_active_at = '2020-01-01' where id = $1",
-                  [owner.id],
-                );
-            },
-          ),
+          parameters.ownerStates.map(async ({ latOffset, lngOffset, isIdle, direction }, index) => {
+            const owner = owners[index];
+            await owner.api.updateMe({
+              body: {
+                lat: Math.max(-90, Math.min(90, lat + latOffset)),
+                lng: ((lng + lngOffset * lngScale + 540) % 360) - 180,
+              },
+            });
+            if (direction) await swipeItem(owner, viewerItem, direction);
+            // The first two owners post between pages, which would raise an idle owner's tier.
+            if (isIdle && index > 1)
+              await server.queryRows(
+                "update members set last_active_at = '2020-01-01' where id = $1",
+                [owner.id],
+              );
+          }),
         );
         await markIdleMembers(server.context);
         const initialDeck = await computeExpectedDeck(parameters, location);

@@ -7,11 +7,11 @@ import { FULL_MASK, getCategoryMask, getValueMask } from './cellMasks';
 import {
   buildEligibilityCondition,
   buildOfferRelation,
-  buildWouldMatchCondition,
   type DeckCriteria,
   type OfferedItem,
 } from './deckConditions';
 import { DECK_TIERS } from './deckIndexRepository';
+import { buildDeckSegments, WOULD_MATCH_RANK, type DeckSegment } from './deckOrder';
 import {
   COLUMN_COUNT,
   convertSquaredChordToKm,
@@ -23,11 +23,10 @@ import {
 } from './grid';
 
 /** A card's sort key. */
-export type DeckPosition = [tier: number, squaredChord: number, cellId: number, itemId: string];
+export type DeckPosition = [rank: number, squaredChord: number, cellId: number, itemId: string];
 export type DeckEntry = { itemId: string; position: DeckPosition };
 
-interface Ring extends GridBounds {
-  tier: number;
+interface Ring extends GridBounds, Omit<DeckSegment, 'condition'> {
   /** The squared chord and cell id that the ring starts at. */
   minChord: number;
   minCellId: number;
@@ -35,7 +34,7 @@ interface Ring extends GridBounds {
 }
 
 export const START_POSITION: DeckPosition = [
-  DECK_TIERS.wouldMatch,
+  WOULD_MATCH_RANK,
   0,
   -1,
   '00000000-0000-0000-0000-000000000000',
@@ -49,12 +48,16 @@ export function buildChordExpression(center: Position): SQL {
   return sql`(x - ${x}) * (x - ${x}) + (y - ${y}) * (y - ${y}) + (z - ${z}) * (z - ${z})`;
 }
 
-/** Splits the rest of the deck after `position` into concentric rings, for each stored tier in turn. */
-function buildRings({ center, radiusKm }: DeckCriteria, position: DeckPosition): Ring[] {
+/** Splits the rest of the deck after `position` into concentric rings, for each segment in turn. */
+function buildRings(
+  { center, radiusKm }: DeckCriteria,
+  segments: DeckSegment[],
+  position: DeckPosition,
+): Ring[] {
   const rings: Ring[] = [];
-  for (const tier of [DECK_TIERS.recentOwner, DECK_TIERS.idleOwner]) {
-    if (tier < position[0]) continue;
-    let [, minChord, minCellId] = tier === position[0] ? position : START_POSITION;
+  for (const { rank, deckTier } of segments) {
+    if (rank < position[0]) continue;
+    let [, minChord, minCellId] = rank === position[0] ? position : START_POSITION;
     let outerKm = convertSquaredChordToKm(minChord);
     for (
       let widthKm = FIRST_RING_WIDTH_KM;
@@ -63,7 +66,14 @@ function buildRings({ center, radiusKm }: DeckCriteria, position: DeckPosition):
     ) {
       outerKm = Math.min(outerKm + widthKm, radiusKm);
       const maxChord = getSquaredChord(outerKm);
-      rings.push({ tier, minChord, minCellId, maxChord, ...getGridBounds(center, outerKm) });
+      rings.push({
+        rank,
+        deckTier,
+        minChord,
+        minCellId,
+        maxChord,
+        ...getGridBounds(center, outerKm),
+      });
       [minChord, minCellId] = [maxChord, -1];
     }
   }
@@ -74,22 +84,23 @@ function buildRings({ center, radiusKm }: DeckCriteria, position: DeckPosition):
 export async function listNearbyEntries(
   database: Database,
   criteria: DeckCriteria,
+  segments: DeckSegment[],
   { after = START_POSITION, limit }: PageRequest<DeckPosition>,
-  extraCondition: SQL = sql`true`,
 ): Promise<DeckEntry[]> {
   const { category, offeredValues } = criteria;
   const categoryMask = category ? getCategoryMask([category]) : FULL_MASK;
   const valueMask =
     getValueMask(offeredValues.map(({ value }) => getFairRange(value))) || FULL_MASK;
-  const [afterTier, , afterCellId, afterItemId] = after;
+  const [afterRank, , afterCellId, afterItemId] = after;
+  const segmentCases = segments.map(({ rank, condition }) => sql`when ${rank} then ${condition}`);
 
   // Lateral joins run as nested loops, which keep the order of their outer rows and stop at the
   // LIMIT. An outer ORDER BY would instead read every ring.
   const { rows } = await database.execute<DeckEntry>(sql`
     select item.id as "itemId",
-      json_build_array(ring.tier, cell.chord, cell.id, item.id) as position
-    from json_to_recordset(${JSON.stringify(buildRings(criteria, after))}) as ring (
-      tier smallint, "minChord" float8, "minCellId" int, "maxChord" float8,
+      json_build_array(ring.rank, cell.chord, cell.id, item.id) as position
+    from json_to_recordset(${JSON.stringify(buildRings(criteria, segments, after))}) as ring (
+      rank int, "deckTier" smallint, "minChord" float8, "minCellId" int, "maxChord" float8,
       "firstRow" int, "lastRow" int, "firstColumn" int, "lastColumn" int
     )
     cross join lateral (
@@ -108,10 +119,11 @@ export async function listNearbyEntries(
     ) cell
     cross join lateral (
       select item.id from items item
-      where item.cell_id = cell.id and item.deck_tier = ring.tier
-        and item.id > case when ring.tier = ${afterTier} and cell.id = ${afterCellId}
+      where item.cell_id = cell.id and item.deck_tier = "deckTier"
+        and item.id > case when ring.rank = ${afterRank} and cell.id = ${afterCellId}
           then ${afterItemId}::uuid else ${START_POSITION[3]}::uuid end
-        and ${buildEligibilityCondition(criteria)} and ${extraCondition}
+        and ${buildEligibilityCondition(criteria)}
+        and case ring.rank ${sql.join(segmentCases, sql` `)} end
       order by item.id
       limit ${limit}
     ) item
@@ -126,11 +138,11 @@ async function listWouldMatchEntries(
   offeredItems: readonly OfferedItem[],
   { after = START_POSITION, limit }: PageRequest<DeckPosition>,
 ): Promise<DeckEntry[]> {
-  const [afterTier, afterChord, afterCellId, afterItemId] = after;
-  if (afterTier !== DECK_TIERS.wouldMatch || offeredItems.length === 0) return [];
+  const [afterRank, afterChord, afterCellId, afterItemId] = after;
+  if (afterRank !== WOULD_MATCH_RANK || offeredItems.length === 0) return [];
   // Candidates are few, so probing for each one's swipe is cheaper than hashing all of the viewer's.
   const { rows } = await database.execute<DeckEntry>(sql`
-    select id as "itemId", json_build_array(${afterTier}::int, chord, cell_id, id) as position
+    select id as "itemId", json_build_array(${afterRank}::int, chord, cell_id, id) as position
     from (
       select item.id, item.cell_id,
         (select ${buildChordExpression(criteria.center)}
@@ -162,7 +174,7 @@ async function listWouldMatchEntries(
   return rows;
 }
 
-/** Lists a page of the deck in its final order. `listNearby` supplies the stored tiers. */
+/** Lists a page of the deck in its final order. `listNearby` reads the segments. */
 export async function listDeckEntries(
   database: Database,
   criteria: DeckCriteria,
@@ -173,8 +185,6 @@ export async function listDeckEntries(
   const entries = await listWouldMatchEntries(database, criteria, offeredItems, page);
   const limit = page.limit - entries.length;
   if (limit === 0) return entries;
-  const exclusion = sql`not ${buildWouldMatchCondition(criteria.viewerId, offeredItems)}`;
-  return entries.concat(
-    await listNearby(database, criteria, { ...page, limit }, exclusion.if(offeredItems.length > 0)),
-  );
+  const segments = buildDeckSegments(criteria.viewerId, offeredItems);
+  return entries.concat(await listNearby(database, criteria, segments, { ...page, limit }));
 }

@@ -15,6 +15,7 @@ import { listActiveItems } from '../items/itemRepository';
 import type { ProfiledMember } from '../members/memberGuards';
 import { loadCards } from './cardViews';
 import type { DeckCriteria } from './deckConditions';
+import { buildDeckSegments } from './deckOrder';
 import { listDeckEntries, listNearbyEntries, type DeckEntry } from './deckRepository';
 
 function buildCriteria(
@@ -35,9 +36,9 @@ async function countNearbyItems(
   { database }: ServerContext,
   criteria: DeckCriteria,
 ): Promise<number> {
-  return (
-    await listNearbyEntries(database, criteria, { after: undefined, limit: MAX_NEARBY_COUNT })
-  ).length;
+  const segments = buildDeckSegments(criteria.viewerId, []);
+  const page = { after: undefined, limit: MAX_NEARBY_COUNT };
+  return (await listNearbyEntries(database, criteria, segments, page)).length;
 }
 
 export async function listDeckCards(
