@@ -79,11 +79,16 @@ it('leaves no personal data in any table or in the photo store, and keeps report
   await member.api.deleteMe();
 
   await expect(member.api.getMe()).rejects.toMatchObject({ statusCode: 401 });
+  await waitForJobs(server);
+  await secondMember.api.createReport({
+    body: { targetMemberId: member.id, reason: 'other', note: 'SecretName left' },
+  });
   const textAfter = await readStoredText();
   expect(personalValues.filter((value) => textAfter.includes(value))).toEqual([]);
   expect(await server.queryRows('select reason from reports order by created_at')).toEqual([
     { reason: 'spam' },
     { reason: 'no_show' },
+    { reason: 'other' },
   ]);
   expect(await server.queryRows('select from blocks union all select from swipes')).toEqual([]);
   expect(await secondMember.api.getMatch({ params: match })).toMatchObject({

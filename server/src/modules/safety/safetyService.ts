@@ -73,7 +73,9 @@ export async function createReport(
       ? await findItem(scope.transaction, report.targetItemId)
       : undefined;
     if (report.targetItemId && item?.ownerId !== target.id) throw createItemNotFoundError();
-    await insertReport(scope.transaction, { ...report, reporterId, note: report.note || null });
+    // A note about a deleted member would outlive the erasure of their data.
+    const note = (target.status !== 'deleted' && report.note) || null;
+    await insertReport(scope.transaction, { ...report, reporterId, note });
     if (item) await applyAutoHide(scope, item);
   });
 }
