@@ -84,11 +84,11 @@ CREATE TABLE "cities" (
 --> statement-breakpoint
 CREATE TABLE "deck_cells" (
 	"id" integer PRIMARY KEY NOT NULL,
+	"value_mask" integer NOT NULL,
 	"category_mask" integer NOT NULL,
 	"x" double precision NOT NULL,
 	"y" double precision NOT NULL,
-	"z" double precision NOT NULL,
-	"value_mask" integer NOT NULL
+	"z" double precision NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "items" (
@@ -256,6 +256,7 @@ CREATE INDEX "members_activity_index" ON "members" USING btree ("last_active_at"
 CREATE INDEX "passkeys_member_index" ON "passkeys" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "cities_country_index" ON "cities" USING btree ("country");--> statement-breakpoint
 CREATE INDEX "cities_position_index" ON "cities" USING gist (point(lng, lat));--> statement-breakpoint
+CREATE INDEX "deck_cells_covering_index" ON "deck_cells" USING btree ("id","value_mask","category_mask","x","y","z");--> statement-breakpoint
 CREATE INDEX "items_deck_index" ON "items" USING btree ("cell_id","deck_tier","id","owner_id","category","value","currency") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "items_type_index" ON "items" USING btree ("type_id","currency","created_at") WHERE type_id is not null;--> statement-breakpoint
 CREATE INDEX "photos_owner_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint

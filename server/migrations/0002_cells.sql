@@ -1,1 +1,0 @@
-CREATE INDEX "deck_cells_covering_index" ON "deck_cells" USING btree ("id","value_mask","category_mask","x","y","z");
