@@ -26,13 +26,11 @@ export const ITEM_STATUSES = [
 export type ItemStatus = (typeof ITEM_STATUSES)[number];
 
 export const MEMBER_STATUSES = ['active', 'suspended', 'deleted'] as const;
-export type MemberStatus = (typeof MEMBER_STATUSES)[number];
 
 export const SWIPE_DIRECTIONS = ['want', 'pass'] as const;
 export type SwipeDirection = (typeof SWIPE_DIRECTIONS)[number];
 
 export const MATCH_STATUSES = ['open', 'swapped', 'cancelled'] as const;
-export type MatchStatus = (typeof MATCH_STATUSES)[number];
 
 export const REPORT_REASONS = [
   'spam',

@@ -49,4 +49,3 @@ export type PasskeyRegistration = z.infer<typeof passkeyRegistrationSchema>;
 export const passkeySignInSchema = passkeyRegistrationSchema.extend({
   platform: z.enum(PLATFORMS),
 });
-export type PasskeySignIn = z.infer<typeof passkeySignInSchema>;
