@@ -91,6 +91,8 @@ export async function listNearbyEntries(
   const categoryMask = category ? getCategoryMask([category]) : FULL_MASK;
   const valueMask =
     getValueMask(offeredValues.map(({ value }) => getFairRange(value))) || FULL_MASK;
+  // Implied by the mask test, but a comparison is checked inside the index, which is cheaper.
+  const lowestValueBit = valueMask & -valueMask;
   const [afterRank, , afterCellId, afterItemId] = after;
   const segmentCases = segments.map(({ rank, condition }) => sql`when ${rank} then ${condition}`);
 
@@ -111,6 +113,7 @@ export async function listNearbyEntries(
         from deck_cells cell
         where cell.id between row_index * ${COLUMN_COUNT} + "firstColumn"
             and row_index * ${COLUMN_COUNT} + "lastColumn"
+          and cell.value_mask >= ${lowestValueBit}
           and cell.value_mask & ${valueMask} <> 0 and cell.category_mask & ${categoryMask} <> 0
         offset 0
       ) cell
