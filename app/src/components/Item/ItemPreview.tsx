@@ -33,14 +33,14 @@ export default function ItemPreview({ item, caption }: ItemPreviewProps) {
           className="h-12 w-10 rounded-control min-[360px]:w-12"
         />
         <View className="flex-1">
-          <Text variant="caption" color="secondary" numberOfLines={1}>
+          <Text variant="caption" color="secondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {caption}
           </Text>
-          <Text variant="label" numberOfLines={1} className="text-left">
+          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3} className="text-left">
             {getItemTitle(item)}
           </Text>
           {item && (
-            <Text variant="caption" color="secondary">
+            <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.3}>
               Value {formatValue(item)}
             </Text>
           )}
