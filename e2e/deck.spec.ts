@@ -93,6 +93,26 @@ test('a page that arrives during a drag does not change the dragged card', async
     .toEqual([{ title, direction: 'want' }]);
 });
 
+test('a card that is leaving lets the next drag reach the top card', async ({
+  ana,
+  ben,
+  openApp,
+}) => {
+  await createNumberedItems(ben, 2);
+  const page = await openApp(ana);
+  await expect(getTopCard(page)).toBeVisible();
+
+  const isTopCardHit = await getButton(page, 'Pass').evaluate(async (button: HTMLElement) => {
+    const box = document.querySelector('[data-testid=top-card]')!.getBoundingClientRect();
+    button.click();
+    await new Promise(requestAnimationFrame);
+    const target = document.elementFromPoint(box.x + box.width / 2, box.y + box.height / 2);
+    return target!.closest('[data-testid=top-card]') !== null;
+  });
+
+  expect(isTopCardHit).toBe(true);
+});
+
 test('very fast taps record each displayed card once', async ({ server, ana, ben, openApp }) => {
   await createNumberedItems(ben, 12);
   const page = await openApp(ana);

@@ -93,7 +93,8 @@ export default function SwipeCard({
       renderCard={() => content}
       backgroundColor="transparent"
       cardStyle={styles.card}
-      pointerEvents="box-none"
+      // A leaving card still covers the top one, and must not take the next drag.
+      pointerEvents={isTop ? 'box-none' : 'none'}
       horizontalThreshold={threshold}
       disableTopSwipe
       disableBottomSwipe
