@@ -68,6 +68,7 @@ function CitySearch({ notice, ...resultProps }: CitySearchProps) {
         label="City or town"
         icon="search"
         placeholder="Search"
+        hint="Place names from GeoNames."
         value={text}
         maxLength={TEXT_LIMITS.city.max}
         autoCorrect={false}
