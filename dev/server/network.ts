@@ -4,7 +4,7 @@ import { networkInterfaces } from 'node:os';
 
 import { ConfigurationError } from '@fairsies/server/config';
 
-async function isPortInUse(port: number, host: string): Promise<boolean> {
+export async function isPortInUse(port: number, host: string): Promise<boolean> {
   const listener = createServer().listen(port, host);
   try {
     await once(listener, 'listening');

@@ -1,11 +1,10 @@
 import { randomBytes, randomInt } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { startMailInbox, type MailInbox } from '../server/mailInbox';
+import { isPortInUse } from '../server/network';
 import { createTestDatabase } from './testDatabase';
 
 /** A database, an inbox and a photo directory that one or more servers can share. */
@@ -21,15 +20,7 @@ export interface TestEnvironment {
 /** Returns a free port below the ephemeral range, where no outgoing connection can take it meanwhile. */
 export async function findFreePort(): Promise<number> {
   const port = randomInt(12_000, 32_000);
-  const listener = createServer().listen(port, '127.0.0.1');
-  try {
-    await once(listener, 'listening');
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code === 'EADDRINUSE') return findFreePort();
-    throw error;
-  }
-  await once(listener.close(), 'close');
-  return port;
+  return (await isPortInUse(port, '127.0.0.1')) ? findFreePort() : port;
 }
 
 export async function createTestEnvironment(): Promise<TestEnvironment> {
