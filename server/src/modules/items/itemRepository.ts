@@ -102,6 +102,15 @@ export function listActiveItems(database: Database, ownerId: string): Promise<Ac
     .orderBy(items.createdAt);
 }
 
+export async function listOwnerIds(database: Database, itemIds: string[]): Promise<string[]> {
+  if (itemIds.length === 0) return [];
+  const rows = await database
+    .select({ ownerId: items.ownerId })
+    .from(items)
+    .where(isAnyOf(items.id, itemIds));
+  return rows.map(({ ownerId }) => ownerId);
+}
+
 export async function findItem(database: Database, itemId: string): Promise<ItemRow | undefined> {
   const [item] = await database.select().from(items).where(eq(items.id, itemId));
   return item;

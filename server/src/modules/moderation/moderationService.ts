@@ -4,7 +4,7 @@ import type { ServerContext } from '../../context';
 import { loadPage } from '../../infrastructure/cursor';
 import type { ItemRow } from '../../infrastructure/database/schema';
 import { reindexOwnedItems } from '../deck/deckIndexRepository';
-import { findItem, listActiveItems, listPublicItems } from '../items/itemRepository';
+import { findItem, listActiveItems, listOwnerIds, listPublicItems } from '../items/itemRepository';
 import { createItemNotFoundError } from '../items/itemService';
 import { toPublicItem } from '../items/itemViews';
 import { cancelOpenMatches } from '../matching/matchClosure';
@@ -15,7 +15,6 @@ import { updateMember } from '../members/memberRepository';
 import { toPublicMember } from '../members/memberViews';
 import { applyAutoHide, hideItem, restoreItem } from '../safety/itemHiding';
 import { closeReports, findReport } from '../safety/reportRepository';
-import { listOwnerIds } from '../swipes/swipeRepository';
 import { listQueueRows, type QueueRow } from './moderationRepository';
 
 const REPORT_PAGE_SIZE = 30;

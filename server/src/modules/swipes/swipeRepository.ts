@@ -2,7 +2,7 @@ import type { SwipeDirection } from '@fairsies/contract';
 import { and, eq, lt, or, sql } from 'drizzle-orm';
 
 import { isAnyOf, type Database } from '../../infrastructure/database/database';
-import { items, swipes, type ItemRow } from '../../infrastructure/database/schema';
+import { swipes, type ItemRow } from '../../infrastructure/database/schema';
 
 export interface NewSwipe {
   itemId: string;
@@ -18,15 +18,6 @@ export type SwipeTarget = Pick<ItemRow, 'id' | 'ownerId' | 'value' | 'status' | 
 
 // A literal, unlike a parameter, lets a cached plan use the partial indexes on wants.
 export const IS_WANT = sql`${swipes.direction} = 'want'`;
-
-export async function listOwnerIds(database: Database, itemIds: string[]): Promise<string[]> {
-  if (itemIds.length === 0) return [];
-  const rows = await database
-    .select({ ownerId: items.ownerId })
-    .from(items)
-    .where(isAnyOf(items.id, itemIds));
-  return rows.map(({ ownerId }) => ownerId);
-}
 
 export async function listSwipeTargets(
   transaction: Database,

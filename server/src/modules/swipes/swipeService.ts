@@ -3,6 +3,7 @@ import { ApiError, isWantInvalidated, type Swipe, type SwipeResult } from '@fair
 import type { ServerContext } from '../../context';
 import { runTransaction } from '../../infrastructure/database/database';
 import { DECK_TIERS } from '../deck/deckIndexRepository';
+import { listOwnerIds } from '../items/itemRepository';
 import { LISTED_STATUSES } from '../items/itemStatuses';
 import type { MatchingScope } from '../matching/matchingScope';
 import { runMatchingTransaction } from '../matching/matchingTransaction';
@@ -14,7 +15,6 @@ import {
   deleteSwipeRow,
   insertReceipts,
   insertSwipes,
-  listOwnerIds,
   listSwipeTargets,
   type NewSwipe,
   type SwipeTarget,
